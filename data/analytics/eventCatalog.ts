@@ -107,3 +107,17 @@ type PropertyValues<Schemas> = keyof Schemas extends never
 export type EventProps<Name extends EventName> = PropertyValues<(typeof EVENT_CATALOG)[Name]>;
 
 export type TrackEvent = <Name extends EventName>(event: Name, props: EventProps<Name>) => void;
+
+/** The names of the events that have a property which accepts an arbitrary string. */
+type FreeTextEventName = {
+  [Name in EventName]: string extends FlatArray<EventProps<Name>[keyof EventProps<Name>], 1>
+    ? Name
+    : never;
+}[EventName];
+
+type CountEventName = Exclude<EventName, typeof NOTE_EVENT_NAME>;
+
+/** Its type is `never`, which fails to compile, if a count event gains a free-text property. */
+export const EVENT_NAMES: [FreeTextEventName & CountEventName] extends [never]
+  ? readonly EventName[]
+  : never = Object.keys(EVENT_CATALOG) as EventName[];
