@@ -1,0 +1,5 @@
+import type { LocalDate } from '@/data/dates';
+
+export function toUtcDate(date: Date): LocalDate {
+  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
