@@ -191,7 +191,7 @@ Its yeast is famously hungry, eating nearly every trace of sugar and leaving bla
 
 Tripel is stronger and rounder. Bière de Garde, from across the French border, shares the farmhouse tale but is about malt rather than spice.`,
     aliases: ['Farmhouse Ale', 'Belgian Farmhouse Ale'],
-    closestTo: ['Grisette', 'Table Beer', 'Brett Saison', 'Kveik Ale', 'Sahti', 'Kornøl'],
+    closestTo: ['Grisette', 'Table Beer', 'Brett Saison', 'Kveik Ale', 'Sahti', 'Kornøl', 'Gruit'],
     examples: ['Saison Dupont', 'Boulevard Tank 7', 'Ommegang Hennepin'],
     aromaTags: ['black pepper', 'lemon', 'hay', 'pear'],
     flavorTags: ['pepper', 'dry', 'citrus', 'earthy', 'funk', 'orchard-fruit'],
@@ -234,7 +234,7 @@ It may be blond, amber or brown, with amber the classic. Weeks of cold maturing 
 
 Shops shelve it beside Saison, but that beer is sharp and peppery where this is calm and malty. In flavor it is closer to a strong Märzen.`,
     aliases: ['French Farmhouse Ale', 'French Country Ale'],
-    closestTo: ['Bière de Mars', 'Ambrée'],
+    closestTo: ['Bière de Mars'],
     examples: ['Jenlain Ambrée', '3 Monts', 'La Choulette Ambrée', 'Ch’ti Blonde'],
     aromaTags: ['toast', 'honey', 'caramel', 'pear', 'earth'],
     flavorTags: ['toast', 'caramel', 'honey', 'earthy', 'dry'],

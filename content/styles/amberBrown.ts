@@ -13,7 +13,7 @@ Its signature is crystal malt, which is stewed while still damp so that the suga
 
 Irish Red Ale looks much the same but is milder, with hardly any hop aroma. American Pale Ale has similar hops and a lighter, drier base.`,
     aliases: ['Amber Ale', 'American Red Ale', 'Amber'],
-    closestTo: ['California Common', 'Steam Beer', 'Imperial Red Ale', 'Pumpkin Ale'],
+    closestTo: ['California Common', 'Steam Beer', 'Imperial Red Ale', 'Pumpkin Ale', 'Spiced Ale'],
     examples: ['Tröegs HopBack Amber', 'Bell’s Amber Ale', 'Anderson Valley Boont Amber'],
     aromaTags: ['caramel', 'toast', 'grapefruit', 'pine'],
     flavorTags: ['caramel', 'toast', 'citrus', 'pine'],
@@ -56,7 +56,7 @@ The color often comes from a pinch of roasted barley, the same grain that makes 
 
 American Amber Ale is the bolder, hoppier lookalike. Vienna Lager is as gentle, but crisper, with more toast than toffee.`,
     aliases: ['Irish Red', 'Red Ale', 'Irish Ale'],
-    closestTo: ['Scottish Ale', 'Scottish Export', '80 Shilling'],
+    closestTo: ['Scottish Ale', 'Scottish Export', '80 Shilling', 'Scottish Heavy', '70 Shilling'],
     examples: ['Smithwick’s', 'Kilkenny', 'O’Hara’s Irish Red'],
     aromaTags: ['caramel', 'biscuit', 'toast', 'toffee'],
     flavorTags: ['caramel', 'biscuit', 'toast', 'dry'],
@@ -142,7 +142,7 @@ Nut brown describes the color, and no nuts go in, yet the malt really does sugge
 
 Dark Mild is lighter in strength, and English Porter goes a step further into chocolate and roast. American brown ales are bigger all round, with more hops and a darker edge.`,
     aliases: ['Brown Ale', 'Nut Brown Ale', 'British Brown Ale', 'Northern English Brown'],
-    closestTo: ['American Brown Ale', 'London Brown Ale', 'Imperial Brown Ale'],
+    closestTo: ['American Brown Ale', 'London Brown Ale', 'Imperial Brown Ale', 'Dark Ale'],
     examples: ['Newcastle Brown Ale', 'Samuel Smith’s Nut Brown Ale', 'Maxim Double Maxim'],
     aromaTags: ['nuts', 'toffee', 'biscuit', 'cocoa'],
     flavorTags: ['nutty', 'caramel', 'biscuit', 'chocolate', 'toast'],
@@ -185,7 +185,7 @@ It deserves the help. Here are toffee, cocoa, nuts and a hint of plum, in a beer
 
 Think of it as English Brown Ale at a smaller scale, or English Porter with most of the roast smoothed away.`,
     aliases: ['Mild', 'Mild Ale', 'English Mild'],
-    closestTo: ['Pale Mild', 'Ruby Mild', 'Scottish Light'],
+    closestTo: ['Pale Mild', 'Ruby Mild', 'Scottish Light', '60 Shilling'],
     examples: ['Moorhouse’s Black Cat', 'Theakston Traditional Mild', 'Brains Dark'],
     aromaTags: ['toffee', 'cocoa', 'nuts', 'plum'],
     flavorTags: ['caramel', 'nutty', 'chocolate', 'toast', 'dark-fruit'],

@@ -73,6 +73,7 @@ If you think you dislike IPA, try this one: it has the perfume of American IPA w
       'Milkshake IPA',
       'Oat Cream IPA',
       'DDH IPA',
+      'Milkshake Pale Ale',
     ],
     examples: [
       'Tree House Julius',
@@ -128,7 +129,14 @@ Double is a figure of speech, and imperial means the same thing. Expect sticky r
 
 That dryness is the line between this and Barley Wine, which is as strong or stronger but thick with malt. Barley Wine also improves in a cellar, whereas this should be opened promptly and poured small.`,
     aliases: ['Imperial IPA', 'DIPA', 'IIPA'],
-    closestTo: ['Triple IPA', 'TIPA', 'Hazy Double IPA', 'American Strong Ale'],
+    closestTo: [
+      'Triple IPA',
+      'TIPA',
+      'Hazy Double IPA',
+      'American Strong Ale',
+      'Quadruple IPA',
+      'Imperial Pale Ale',
+    ],
     examples: ['Russian River Pliny the Elder', 'Dogfish Head 90 Minute IPA', 'Bell’s Hopslam'],
     aromaTags: ['resin', 'grapefruit', 'pine', 'mango'],
     flavorTags: ['pine', 'citrus', 'bitter', 'tropical', 'warming'],

@@ -12,7 +12,13 @@ export const LAGER_STYLES: readonly Style[] = [
 After Prohibition the recipe grew milder decade by decade. What remains is a whisper of grain, a rush of bubbles and a finish that is gone before you set the glass down. Brewers respect it more than you might expect, because a beer this quiet leaves a mistake nowhere to hide.
 
 An International Pale Lager has a little more bitterness, and a Munich Helles tastes much more of bread. If you can barely find the hops at all, you are here.`,
-    aliases: ['American Adjunct Lager', 'Adjunct Lager', 'Domestic Lager', 'Macro Lager'],
+    aliases: [
+      'American Adjunct Lager',
+      'Adjunct Lager',
+      'Domestic Lager',
+      'Macro Lager',
+      'American Pale Lager',
+    ],
     closestTo: ['Light Lager', 'Malt Liquor', 'Ice Beer'],
     examples: ['Budweiser', 'Coors Banquet', 'Miller High Life', 'Pabst Blue Ribbon'],
     aromaTags: ['sweet corn', 'cracker', 'green apple'],
@@ -63,7 +69,7 @@ It sits between two neighbors, a shade firmer than American Lager and clearly le
       'Premium Lager',
       'International Pilsner',
     ],
-    closestTo: ['Mexican Lager', 'Japanese Rice Lager', 'Dry Lager', 'Strong Lager'],
+    closestTo: ['Mexican Lager', 'Japanese Rice Lager', 'Dry Lager', 'Strong Lager', 'Happoshu'],
     examples: ['Heineken', 'Corona Extra', 'Asahi Super Dry', 'Peroni Nastro Azzurro'],
     aromaTags: ['cracker', 'cut grass', 'sweet corn'],
     flavorTags: ['crisp', 'dry', 'bready', 'herbal'],
@@ -106,7 +112,7 @@ The original is richer than its imitators. There is fresh bread crust, a herbal 
 
 Beside a German Pils it is deeper in color, rounder and less fizzy.`,
     aliases: ['Bohemian Pilsner', 'Czech Premium Pale Lager', 'Světlý Ležák', 'Czech Lager'],
-    closestTo: ['Czech Pale Lager', 'Světlé Výčepní'],
+    closestTo: ['Czech Pale Lager', 'Světlé Výčepní', 'Desítka'],
     examples: ['Pilsner Urquell', 'Budweiser Budvar', 'Staropramen'],
     aromaTags: ['fresh bread', 'herbs', 'flowers', 'honey'],
     flavorTags: ['herbal', 'bready', 'bitter', 'floral', 'crisp'],
@@ -157,6 +163,7 @@ Czech Pilsner is fuller and a deeper gold. Munich Helles looks almost the same, 
       'Imperial Pilsner',
       'Hoppy Lager',
       'Pre-Prohibition Lager',
+      'Leichtbier',
     ],
     examples: [
       'Bitburger Premium Pils',
@@ -211,7 +218,7 @@ It tastes like the soft middle of a fresh white loaf, with a drop of honey and a
 
 Pour it next to a German Pils and notice the aftertaste: the Pils leaves bitterness and the Helles leaves bread. Served unfiltered, it is often sold as Kellerbier or Zwickel.`,
     aliases: ['Helles', 'Hell', 'Helles Lager', 'Münchner Hell', 'Bavarian Lager'],
-    closestTo: ['Kellerbier', 'Zwickelbier', 'Dortmunder Export', 'Landbier', 'Radler'],
+    closestTo: ['Kellerbier', 'Zwickelbier', 'Dortmunder Export', 'Landbier', 'Radler', 'Zoigl'],
     examples: ['Augustiner Lagerbier Hell', 'Weihenstephaner Original', 'Hofbräu Original'],
     aromaTags: ['fresh bread', 'honey', 'flowers'],
     flavorTags: ['bready', 'crisp', 'honey', 'floral'],
@@ -261,6 +268,7 @@ The flavor is lightly toasted bread with a nutty edge, and no real roast or stic
       'Polotmavé',
       'Red Lager',
       'Rotbier',
+      'Winter Lager',
     ],
     examples: [
       'Samuel Adams Boston Lager',
@@ -449,7 +457,7 @@ The first sip is a shock of campfire and cured ham. Keep going slowly: the palat
 
 That base beer is usually a Märzen, so tasting the two together shows exactly what the fire adds. Unlike peated whisky, it should be woody and savory, never medicinal.`,
     aliases: ['Smoked Lager', 'Rauch', 'Smoked Märzen', 'Rauchbier Märzen'],
-    closestTo: ['Smoked Beer', 'Grodziskie', 'Grätzer', 'Rauchbock'],
+    closestTo: ['Smoked Beer', 'Grodziskie', 'Grätzer', 'Rauchbock', 'Steinbier'],
     examples: ['Aecht Schlenkerla Rauchbier', 'Spezial Rauchbier'],
     aromaTags: ['wood smoke', 'cured ham', 'toast', 'bread crust'],
     flavorTags: ['smoke', 'toast', 'caramel', 'bready'],
@@ -492,7 +500,7 @@ Liquid bread is still the best description. It is dense with toasted crust, toff
 
 An ordinary Bock is a size smaller. Wee Heavy leans further into caramel, and Baltic Porter adds roast.`,
     aliases: ['Double Bock', 'Starkbier'],
-    closestTo: ['Bock', 'Dunkles Bock', 'Maibock', 'Helles Bock', 'Eisbock'],
+    closestTo: ['Bock', 'Dunkles Bock', 'Maibock', 'Helles Bock', 'Eisbock', 'Dubbelbok'],
     examples: [
       'Paulaner Salvator',
       'Ayinger Celebrator',

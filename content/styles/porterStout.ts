@@ -13,7 +13,7 @@ It became the first beer of the industrial age, matured in vats so huge that whe
 
 Today’s version is soft and comforting, with chocolate, toffee and toast, and seldom anything burnt. Stout began as a stronger porter, and the border is still vague, but Irish Stout is drier and sharper. American Porter turns up both the roast and the hops.`,
     aliases: ['Porter', 'London Porter', 'Brown Porter'],
-    closestTo: [],
+    closestTo: ['Black and Tan'],
     examples: [
       'Fuller’s London Porter',
       'Samuel Smith’s Taddy Porter',

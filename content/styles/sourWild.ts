@@ -121,6 +121,7 @@ Look for oude or vieille on the label, which marks the traditional, unsweetened 
       'Mixed-Fermentation Sour',
       'Spontaneous Ale',
       'Coolship Ale',
+      'Bière de Coupage',
     ],
     examples: ['Cantillon Gueuze', '3 Fonteinen Oude Geuze', 'Boon Oude Geuze', 'Tilquin Gueuze'],
     aromaTags: ['barnyard', 'lemon', 'hay', 'green apple', 'oak'],

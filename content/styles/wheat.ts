@@ -13,7 +13,7 @@ Bavaria’s famous purity law allowed only barley, but its rulers made a profita
 
 Swirl the last inch in the bottle and pour it in for the full effect. Witbier gets its spice from actual spices, and American Wheat leaves out the banana and clove altogether.`,
     aliases: ['Weissbier', 'Weizen', 'Hefe', 'Hefeweissbier', 'German Wheat', 'Bavarian Wheat'],
-    closestTo: ['Kristallweizen', 'Hopfenweisse', 'Leichtes Weizen'],
+    closestTo: ['Kristallweizen', 'Hopfenweisse', 'Leichtes Weizen', 'Dampfbier'],
     examples: [
       'Weihenstephaner Hefeweissbier',
       'Paulaner Hefe-Weissbier',
@@ -147,7 +147,7 @@ American hops add a light touch of citrus or flowers. Some versions are clear an
 
 Some labels still say Hefeweizen, so trust your nose. If there is no banana or clove, it is this style. Blonde Ale is similar, but less fluffy.`,
     aliases: ['American Pale Wheat', 'Wheat Ale', 'Wheat Beer', 'American Hefeweizen'],
-    closestTo: ['Fruit Wheat', 'Hoppy Wheat', 'Shandy'],
+    closestTo: ['Fruit Wheat', 'Hoppy Wheat', 'Shandy', 'Kottbusser'],
     examples: [
       'Bell’s Oberon',
       'Widmer Hefeweizen',
