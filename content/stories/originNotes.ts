@@ -11,7 +11,7 @@ export const ORIGIN_NOTES = [
     imageKey: 'dubbel',
     body: `Pick up an empty Belgian bottle and feel the weight. It is built to hold pressure. Many of the country’s ales leave the tank nearly flat and are bottled with a little sugar and fresh yeast, then stacked in a warm room for a couple of weeks to ferment again under the cap.
 
-A good deal follows from that. The beer can carry far more gas than an ordinary lager, which makes a strong tripel feel light and a saison almost prickly. The gas raises a huge head, so the glasses are wide and are meant to look a third empty of liquid. And the rising bubbles carry up the pear, pepper and clove that Belgian yeasts are chosen for.
+Much follows from that. The beer can carry far more gas than an ordinary lager, which makes a strong tripel feel light and a saison almost prickly. The gas raises a huge head, so the glasses are wide and are meant to look a third empty of liquid. And the rising bubbles carry up the pear, pepper and clove that Belgian yeasts are chosen for.
 
 It also leaves a thin layer of sediment. A café waiter will pour in one slow movement, stop with a finger’s depth to go, and set the bottle beside the glass with its label facing you. What remains is cloudy, bready and a little bitter. Some people leave it, some tip it in, and some have it separately at the end. Each group is sure about this.`,
   },
@@ -73,7 +73,7 @@ Then chemists worked out which salts were responsible, and that they could be bo
 
 The country then had fewer than a hundred brewing companies, nearly all making the same pale lager. Anyone curious about porter or pale ale had to cook it up in a stockpot, often from a description in a book, with whatever hops could be had. Those were American hops, pungent with citrus and pine, and there was no old master in the room to say that this was too many. The copies came out wrong in a consistent and interesting way.
 
-Friends told the better homebrewers that they should sell the stuff, and a surprising number did. Ken Grossman ran a homebrew shop before he built Sierra Nevada out of secondhand dairy equipment. The United States now has more than nine thousand breweries, and its mistranslations are brewed in London and Munich.
+Friends told the better homebrewers that they should sell the stuff, and thousands did. Ken Grossman ran a homebrew shop before he built Sierra Nevada out of secondhand dairy equipment. The United States now has more than nine thousand breweries, and its mistranslations are brewed in London and Munich.
 
 The states were left to follow at their own pace. Mississippi and Alabama legalized homebrewing in 2013.`,
   },
@@ -181,7 +181,7 @@ A good Warsaw beer bar, known locally as a multitap, may well have the pair. Tak
 
 Two inventions cut lager loose from geography. In the 1870s Carl von Linde, with backing from a Munich brewery, built a practical refrigerating machine, and a cold cellar could now be had in the tropics. In 1883 Emil Christian Hansen, at the Carlsberg laboratory in Copenhagen, grew a pure lager yeast from a single cell, and Carlsberg shared it freely. Add a German-trained brewmaster and a shipment of pale malt, and the same beer could be made in Qingdao, Monterrey or Nairobi.
 
-The recipe is pilsner with the corners sanded: 18 to 25 IBU, often lightened with rice or corn. It is easy to be rude about and very hard to make, since the smallest flaw has nothing to hide behind.
+The recipe is pilsner with the corners sanded: 18 to 25 IBU, often lightened with rice or corn. It is easy to be rude about and very hard to make, since the smallest flaw shows.
 
 As for why it tasted so much better on vacation, it was probably a few weeks old and had traveled ten miles. Also, you were on vacation.`,
   },

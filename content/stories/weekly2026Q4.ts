@@ -16,7 +16,7 @@ The vat stood 22 feet high at the back of Meux’s Horse Shoe Brewery, off Totte
 
 An hour later Crick still had the note in his hand when he heard it go. The rush of beer broke open other vessels, knocked down the brewery’s back wall and poured into St Giles, one of the poorest quarters of the city, where whole families lived in cellars. Eight people died, all of them women and children. Five had been gathered at the wake of a two-year-old boy.
 
-The flood is often retold as a comedy, with crowds scooping free beer out of the gutters. At the time it was treated as what it was, an industrial disaster. An inquest blamed nobody, and the brewery was saved by a rebate of the duty it had paid on the lost porter.
+The flood is often retold as a comedy, with crowds scooping free beer out of the gutters. The London papers of the day report nothing of the kind. An inquest found no one at fault, and the brewery was saved by a rebate of the duty it had paid on the lost porter.
 
 Meux went on brewing at the site until 1921. The Dominion Theatre stands there now.`,
   },
@@ -31,7 +31,7 @@ Meux went on brewing at the site until 1921. The Dominion Theatre stands there n
     imageKey: 'gueuze',
     body: `Under the roof of the Cantillon brewery in Brussels is a copper pan about the size of a bedroom and no deeper than a bath. The walls beside it have slats where you would expect windows. Most brewers spend their working lives keeping the outdoors away from their beer, and this room was built to let it in.
 
-The pan is a coolship. On a brewing day it is filled with boiling wort, the sweet liquid drawn from barley malt and raw wheat, and the attic disappears in steam. Then everyone goes home. Through the night, cold air slides over the surface and leaves behind whatever yeasts and bacteria it was carrying. In the morning the wort runs down into old barrels, which have residents of their own. Nobody adds yeast at any point.
+The pan is a coolship. On a brewing day it is filled with boiling wort, the sweet liquid drawn from barley malt and raw wheat, and the attic disappears in steam. Then everyone goes home. Through the night, cold air slides over the surface and leaves behind whatever yeasts and bacteria it was carrying. In the morning the wort runs down into old barrels, which have residents of their own. No yeast is added at any point.
 
 It only works in the cold half of the year, roughly from late October to early spring. On a summer night the wort cools too slowly and catches the wrong company. So lambic has a season, like oysters, and its brewers read the forecast as closely as any farmer.
 
@@ -170,7 +170,7 @@ Other abbeys prefer numerals, which look more promising until you read the small
     summary: 'One bottle of imperial stout left London in 1869 and has got as far as Estonia.',
     styleIds: ['imperial-stout', 'baltic-porter'],
     imageKey: 'imperial-stout',
-    body: `The name on the bottles meant nothing much to the Norwegian divers who found them. They were exploring a wreck that had lain on the seabed since a storm in 1869, and its cargo was marked A. Le Coq. It sounded like wine.
+    body: `More than a century after a storm sank the Oliva in 1869, Norwegian divers found the wreck with its cargo still aboard. The bottles were marked A. Le Coq, which sounds like wine.
 
 Albert Le Coq was a merchant in London, and what his firm shipped was stout. It bought the strongest that the city’s breweries made, bottled it under its own name and sent it east, where it had been fashionable since the days of Catherine the Great. This was beer as black as a stovepipe and about as strong as claret, tasting of coffee, prunes and burnt sugar. You will often read that it needed the alcohol to keep from freezing on the way. The duller truth is that the customers liked it strong, and a sea cold enough to freeze the cargo would have stopped the ship first.
 
@@ -192,7 +192,7 @@ It has a museum, and in the museum is one of the bottles from the wreck, still s
 
 Edinburgh was famous for such ale in the nineteenth century: very strong, lightly hopped and rich with unfermented malt. At home it came to be sold in little bottles, which is the usual explanation of the name wee heavy. Abroad, it found no better friends than the Belgians. British beer was already smart there before 1914, and after the war it was the drink of the liberators as well. John Martin, an Englishman who had set up as an importer in Antwerp, has had his name on Gordon Scotch Ale since 1924. A Christmas edition followed.
 
-Local brewers were not going to leave that trade to foreigners, and by the 1920s they were making Scotch of their own. The brewery in the village of Silly says that it got its recipe from a soldier who stayed on after the armistice. Even Duvel, now the palest and most Belgian of beers, traces its yeast to Scotland.
+Local brewers were not going to leave that trade to foreigners, and by the 1920s they were making Scotch of their own. The brewery in the village of Silly says that it got its recipe from a soldier who stayed on after the armistice. Even Duvel, as pale and as Belgian as beer gets, traces its yeast to Scotland.
 
 The two traditions are still easy to tell apart. Belgium’s own strong dark ales get much of their strength from sugar, and finish spicy and fairly dry. A wee heavy is malt all the way down, with a long taste of toffee. Either is big enough to split between two people after dinner.
 

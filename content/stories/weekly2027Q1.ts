@@ -17,9 +17,7 @@ Your tongue reports only a handful of things: sweet, sour, salty, bitter, savory
 
 That settles where the banana was hiding, but not how it got in. A Bavarian wheat beer contains wheat, barley, hops, water and yeast, and the culprit is the yeast. As it ferments it gives off isoamyl acetate, the very compound that a banana makes as it ripens. It also converts an acid in the grain into a close chemical cousin of clove oil. A brewer can lean toward the fruit or the spice by how the mash and the fermentation are run. Give much the same grain to a neutral yeast and you get American wheat, which tastes of bread and has no banana in it at all.
 
-So when a beer reminds you of something absurd, such as bubble gum or a new pencil, write it down. There is a fair chance that the two have a molecule in common.
-
-The experiment needs just one mouthful, and it works with alcohol-free wheat beer, if that is the kind of January you are having. It also works with a jelly bean.`,
+So when a beer reminds you of something absurd, such as bubble gum or a new pencil, write it down; the two may well have a molecule in common. The nose trick takes one mouthful, and it works with alcohol-free wheat beer, if that is the kind of January you are having. It also works with a jelly bean.`,
   },
   {
     id: 'ale-or-lager',
@@ -72,7 +70,7 @@ Now to London. In 1910, the oatmeal stout of Barclay Perkins was roughly 3 perce
 
 The style dwindled away after the Second World War, and one can see why few people noticed. Samuel Smith of Yorkshire brought it back around 1980, and modern brewers typically use 5 to 20 percent. That is enough to do something. Oats have little flavor, but they are full of the gummy fiber that makes porridge cling to the spoon, and they give a stout a slippery, silken weight. Makers of hazy IPA buy them by the ton for the same effect.
 
-It is a rare revival that is more authentic than the original.`,
+Pour one today and you may be getting forty times the oats that Whitbread’s customers did.`,
   },
   {
     id: 'what-ibu-measures',
@@ -136,7 +134,7 @@ So the suffix became a signal, and in Germany a dependable one. It promises a do
 
 You need a sugar that people can taste and yeast cannot digest, and cheesemakers have it going spare. Lactose, left behind in whey, is two simple sugars joined by a bond that brewer’s yeast has no enzyme to break. It passes through fermentation untouched. It is only mildly sweet, a fraction as much as table sugar, so what it mostly adds is roundness. Against the roast of a stout, the effect is that of cream in coffee.
 
-Mackeson, a brewery at Hythe on the Kent coast, put the idea on sale around 1909, with a milk churn for an emblem, and licensed it to others. Milk stout became a fixture of the British pub. In the years of rationing the authorities decided that the name promised more dairy than it delivered, and the word milk came off the labels. Mackeson kept the churn.
+Mackeson, a brewery at Hythe on the Kent coast, put the idea on sale around 1909, with a milk churn for an emblem, and licensed it to others. Milk stout became a fixture of the British pub. In the years of rationing the name was felt to promise more dairy than it delivered, and the word milk came off the labels. Mackeson kept the churn.
 
 By the 1960s it was thought of as a drink for elderly women in hairnets, and it might have ended with them had American brewers not taken it up. They have since put lactose into stouts that imitate cake and IPAs that imitate milkshakes.
 
@@ -172,7 +170,7 @@ The ban was lifted in the nineteenth century, and refrigeration soon made the wh
 
 The logo is a hexagon with the words Authentic Trappist Product, and it appears on cheese and candles as well as beer. It makes three promises. The thing was made at or right beside an abbey. The work was supervised by the community, though lay staff may do most of it. And the income goes to support the monastery, with the surplus given to good works. About flavor it says nothing. Trappist breweries make dark, raisiny dubbels and golden tripels, but also Orval, which resembles neither.
 
-The order has been defending its name in court since the 1960s, because a monk on a label sells a great deal of beer. Everyone else must settle for the term abbey beer, which can mean a license from a living community, the name of a picturesque ruin, or a drawing of a stained-glass window. Leffe belongs to the largest brewing company in the world. Plenty of abbey beers are excellent, and in a blind tasting you could not sort the sacred from the commercial.
+The order has been defending its name in court since the 1960s, because a monk on a label sells a great deal of beer. Everyone else must settle for the term abbey beer, which can mean a license from a living community, the name of a picturesque ruin, or a drawing of a stained-glass window. Leffe belongs to the largest brewing company in the world. Plenty of abbey beers are excellent, and nothing in the glass will tell you who said prayers that morning.
 
 For a while the Trappist list was growing, with new breweries in Austria, Italy, England and the United States. Then it turned. The American one, in Massachusetts, closed in 2022, and the next year the Austrian abbey announced that its few remaining monks would leave. Demand has never been the difficulty. The job starts well before dawn, and it is for life.`,
   },
@@ -192,7 +190,7 @@ In 1981 Coors began making a version for the United States. Killian’s Irish Re
 
 All this was news in Ireland. The country did have a reddish, easygoing beer, of which Smithwick’s of Kilkenny was the best known: a relative of English bitter with fewer hops, a little toffee and a dry touch of roast at the end. But people called it ale, or just asked for it by name. The historian Martyn Cornell, who traced the story, regarded the style as an outright invention.
 
-If so, it has since come true. When small breweries began opening in Ireland, visitors kept asking for the famous Irish red, and a good many of them now make one.`,
+If so, it has since come true. Small breweries have opened all over Ireland, and many of them make an Irish red and call it that.`,
   },
   {
     id: 'lager-yeast-missing-parent',
@@ -222,11 +220,11 @@ That clean background is the mark of the hybrid, which now ferments about nine i
     imageKey: 'biere-de-garde',
     body: `For its first forty-six years, the most influential beer in France did not have a name. Félix Duyck began making it in 1922, on a farm in the village of Jenlain, near Valenciennes. It was amber, it was kept a while in barrels before it was sold, and the neighbors called it vieille bière, old beer.
 
-After the Second World War, people wanted to drink at home, and Duyck needed bottles. In 1949 he and his son Robert began using recycled champagne bottles, which were sturdy and already made. It was a practical decision, and it changed what the beer appeared to be. A bottle of that size is put in the middle of the table and shared. It has shoulders. With a cork and a wire cage on top, it implies an occasion.
+After the Second World War, people wanted to drink at home, and Duyck needed bottles. In 1949 he and his son Robert began using recycled champagne bottles, which were sturdy and already made. The beer inside was the same, but it no longer looked it. A bottle of that size is put in the middle of the table and shared. It has shoulders. With a cork and a wire cage on top, it implies an occasion.
 
-Over the next decades, pale lager closed one northern brewery after another. But a bar in Lille took on the Duycks’ beer, and the city’s students adopted it. It was local, it was rustic, it was the opposite of what the big companies were advertising, and it looked splendid at a party. In 1968 the family finally gave it a label worth the name, borrowing that of the village. By the end of the 1970s Jenlain was a cult.
+Over the next decades, pale lager closed one northern brewery after another. But a bar in Lille took on the Duycks’ beer, and the city’s students adopted it. It was local, it was rustic, it was the opposite of what the big companies were advertising, and it looked splendid at a party. In 1968 the family finally gave it a name, borrowing that of the village. By the end of the 1970s Jenlain was a cult.
 
-Other survivors took note, and brought out strong, malty beers in tall corked bottles. What we now call bière de garde, beer for keeping, is largely that group: 6 to 8.5 percent, smooth, with toast and caramel and a dry finish. Their farmhouse ancestors were a good deal weaker and came out of a cask.
+Other survivors took note, and brought out strong, malty beers in tall corked bottles. What we now call bière de garde, beer for keeping, is largely that group: 6 to 8.5 percent, smooth, with toast and caramel and a dry finish. Their farmhouse ancestors were far weaker and came out of a cask.
 
 Open one as you would champagne, with a thumb over the cork, pointing away from the guests.`,
   },

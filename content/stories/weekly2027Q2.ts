@@ -22,18 +22,18 @@ So here is a proposal for your own notes. Score a beer on how well it does what 
     kind: 'style',
     weekStart: '2027-04-12',
     title: 'The IPA story, with corrections',
-    summary: 'Everyone knows how India pale ale was invented. We take it a sentence at a time.',
+    summary: 'The tale that everyone tells about India pale ale, graded one sentence at a time.',
     styleIds: ['english-ipa', 'english-porter'],
     imageKey: 'english-ipa',
-    body: `Beer could not survive the voyage to India. False. The trip took four to six months and crossed the equator twice, and some casks did spoil, but beer was arriving in drinkable condition throughout the eighteenth century. Much of it was porter, which the ordinary soldiers preferred. Pale ale was for officers and officials.
+    body: `“Beer could not survive the voyage to India.” False. The trip took four to six months and crossed the equator twice, and some casks did spoil, but beer was arriving in drinkable condition throughout the eighteenth century. Much of it was porter, which the ordinary soldiers preferred. Pale ale was for officers and officials.
 
-So a London brewer named George Hodgson invented a new one. There is no sign that he invented anything. His brewery at Bow was a short way upriver from the East India Company’s moorings, and he gave the ships’ captains long credit. They bought the pale ale he had. It happened to mature beautifully at sea, and his family held the trade until they grew greedy, at which point, in the 1820s, the brewers of Burton were encouraged to compete. The name India pale ale does not appear in print until decades after he started.
+“So a London brewer named George Hodgson invented a new one.” There is no sign that he invented anything. His brewery at Bow was a short way upriver from the East India Company’s moorings, and he gave the ships’ captains long credit. They bought the pale ale he had. It happened to mature beautifully at sea, and his family held the trade until they grew greedy, at which point, in the 1820s, the brewers of Burton were encouraged to compete. The name India pale ale does not appear in print until decades after he started.
 
-He made it extra strong. Not by the standards of the day. At 6 or 7 percent it was unremarkable, and plenty of ales that never left England were stronger. What set it apart was dryness. It was fermented so thoroughly that little remained for anything else to feed on.
+“He made it extra strong.” Not by the standards of the day. At 6 or 7 percent it was unremarkable, and plenty of ales that never left England were stronger. What set it apart was dryness. It was fermented so thoroughly that little remained for anything else to feed on.
 
-And he loaded it with hops as a preservative. True, or true of the trade in general. Brewers knew by the 1760s that beer for hot climates needed more hops, and they used quantities that would impress a Californian. After many months in a cask, though, the fresh aroma was long gone. A modern English IPA, earthy and biscuity, is closer to it than any tropical American one.
+“And he loaded it with hops as a preservative.” True, or true of the trade in general. Brewers knew by the 1760s that beer for hot climates needed more hops, and they used quantities that would impress a Californian. After many months in a cask, though, the fresh aroma was long gone. A modern English IPA, earthy and biscuity, is closer to it than any tropical American one.
 
-Then a shipwreck scattered casks on the English coast, and the public got a taste for it. A nice touch, but the beer was already being advertised at home. One out of five.`,
+“Then a shipwreck scattered casks on the English coast, and the public got a taste for it.” A nice touch, but the beer was already being advertised at home. One out of five.`,
   },
   {
     id: 'purity-law-loophole',
@@ -52,7 +52,7 @@ In 1602 the last Degenberg died without an heir, and the privilege came home to 
 
 It was called white beer, to distinguish it from brown, but malt was darker then. For an idea of it, try a dunkelweizen, which has the banana and clove of the pale kind over a layer of caramel and crust.
 
-Modern German law permits wheat in top-fermented beer, so the label is in no legal danger. As for the stirring name Reinheitsgebot, nobody seems to have called it that until the twentieth century.`,
+Modern German law permits wheat in top-fermented beer, so the label is in no legal danger. As for the stirring name Reinheitsgebot, it is a twentieth-century addition, and younger than the airplane.`,
   },
   {
     id: 'newcastle-crosses-the-river',
@@ -77,7 +77,8 @@ Once loose, the beer kept going. In 2010 it moved to Tadcaster, in Yorkshire, wh
     kind: 'style',
     weekStart: '2027-05-03',
     title: 'The emperor’s new beer',
-    summary: 'Did a Habsburg bring Vienna lager to Mexico? He hardly had the time.',
+    summary:
+      'A Habsburg is credited with bringing Vienna lager to Mexico, but he hardly had the time.',
     styleIds: ['vienna-lager', 'international-pale-lager', 'munich-dunkel'],
     imageKey: 'vienna-lager',
     body: `Two facts sit so close together that it seems a pity not to join them. Mexico is known for amber lagers in the Viennese manner. And Mexico once had an emperor from Vienna: Maximilian, younger brother of Franz Joseph, installed in 1864 by the same French invasion that had been checked at Puebla on the fifth of May two years before. Surely he brought a brewer.
@@ -86,7 +87,7 @@ Many books say so. But think about what the man would have needed. Lager has to 
 
 Lager took hold some twenty years later, for unromantic reasons. Rail lines from the United States brought in machinery and malt, and brewers from Switzerland, Germany and Alsace set up in Toluca, Monterrey and Orizaba. They made what any trained brewer of the time would have made, in Milwaukee or in Buenos Aires: a pale beer after Pilsen, a dark one after Munich and an amber one after Vienna.
 
-The remarkable part is what happened next, which was nothing. Elsewhere the amber one was gradually dropped. In Mexico it stayed in the range, growing lighter and sweeter over the years, and was still there when beer writers came looking for survivors in the 1970s.
+Elsewhere the amber one was gradually dropped. In Mexico it stayed in the range, growing lighter and sweeter over the years, and was still there when beer writers came looking for survivors in the 1970s.
 
 A good Vienna lager tastes of toast without much sweetness, and finishes clean. It is better with carnitas than anything that needs a lime in its neck.`,
   },
@@ -99,7 +100,7 @@ A good Vienna lager tastes of toast without much sweetness, and finishes clean. 
       'Everything in a Munich beer garden was put there for the sake of the cellar underneath.',
     styleIds: ['munich-helles', 'munich-dunkel'],
     imageKey: 'munich-helles',
-    body: `The horse chestnuts are in flower in Munich about now, and beneath them several thousand people are unpacking their own dinners on the premises of a restaurant. Nobody is going to stop them.
+    body: `The horse chestnuts are in flower in Munich about now, and beneath them several thousand people are unpacking their own dinners on the premises of a restaurant. The management has no objection.
 
 Both the trees and the picnics go back to a storage problem. The city’s brewers kept their summer beer in cellars dug into the gravel terraces along the Isar, and the groundwater limited how deep they could go. To keep the sun off, they spread more gravel on top and planted shade. The horse chestnut was ideal. It grows fast, its leaves are the size of dinner plates, and its roots spread sideways and leave the vaults alone.
 
@@ -107,7 +108,7 @@ So there was a cool, shady grove with cold beer directly below it. Customers who
 
 People brought their own, and although the gardens have long since been allowed kitchens, the right has stuck. At the bare tables, as opposed to those with service, you may spread a cloth and lay out radishes, cheese and cold meatballs, provided that you buy your drink.
 
-That drink was dark until the 1890s, when Munich’s brewers reluctantly answered pilsner with helles, a golden lager that tastes of fresh bread and keeps its hops well back. It comes by the liter. Half and half with lemon soda is a perfectly respectable order, and the coaster goes on top to keep out the falling blossoms.`,
+That drink was dark until the 1890s, when Munich’s brewers reluctantly answered pilsner with helles, a golden lager that tastes of fresh bread and keeps its hops well back. It comes by the liter. Half and half with lemon soda is a respectable order. Either way, check it for blossoms.`,
   },
   {
     id: 'two-wooden-pegs',
@@ -134,7 +135,7 @@ Saturday. It is softer now, and by the start of next week it would be turning to
     weekStart: '2027-05-24',
     title: 'A reference for a difficult employee',
     summary:
-      'Saison yeast is slow, demanding and prone to walk off the job. We recommend it warmly.',
+      'Saison yeast is slow, demanding and prone to walk off the job, and we recommend it warmly.',
     styleIds: ['saison', 'biere-de-garde'],
     imageKey: 'saison',
     body: `To whom it may concern. You have asked about the yeast associated with the Dupont brewery at Tourpes, in the Belgian province of Hainaut, whose saison is the model for most others. Its background is agricultural. It is said to have spent its early career making beer for harvest workers, though the paperwork from that period is thin.
@@ -152,7 +153,8 @@ It would not suit a position in bière de garde, where the malt is expected to d
     kind: 'style',
     weekStart: '2027-05-31',
     title: 'The milkman of Hoegaarden',
-    summary: 'Pierre Celis rescued the same beer twice, on two continents, and lost it both times.',
+    summary:
+      'Pierre Celis built two breweries for the same beer, an ocean apart, and lost them both.',
     styleIds: ['witbier'],
     imageKey: 'witbier',
     body: `As a young man, Pierre Celis used to help out at the brewery near his family’s dairy. It belonged to Louis Tomsin, and it made what Hoegaarden had made for centuries: a cloudy, pale beer of barley and raw wheat, seasoned with coriander and bitter orange peel. The village had once had dozens of such breweries. Tomsin’s was the last, and when it closed in the 1950s, white beer was extinct.
@@ -161,7 +163,7 @@ Celis delivered milk for another decade and listened to people say how much they
 
 In 1985 the brewery burned. He was badly underinsured, and the money to rebuild came from the makers of Stella Artois, who within a few years owned all of it. Celis was 65, an age at which he might have taken the hint.
 
-He moved to Austin, Texas. The water was hard, like the water at home, and he liked to say that Texans spoke slowly enough for him to follow. Celis White appeared in 1992 and was such a success that he could not keep up, so he took on a large partner, Miller. Miller ended up with the whole brewery and closed it about the turn of the century.
+He started again in Austin, Texas. The water was hard, like the water at home, and he liked to say that Texans spoke slowly enough for him to follow. Celis White appeared in 1992 and was such a success that he could not keep up, so he took on a large partner, Miller. Miller ended up with the whole brewery and closed it about the turn of the century.
 
 He died in Belgium in 2011. By then witbier was being made from Maine to Japan, and one American version, served with a slice of orange, was in nearly every bar in the country. Six years later his daughter Christine opened a brewery in Austin, having bought back the right to use her own surname.`,
   },
@@ -193,7 +195,7 @@ Now that you have met it, you will find it everywhere, including halfway down yo
     imageKey: 'berliner-weisse',
     body: `Red is raspberry. It comes in a glass like a goldfish bowl on a stem, often with a straw, and it tastes like a melted ice pop with a sour streak down the middle. On a hot afternoon beside the Spree there are worse things.
 
-Green is woodruff, a forest herb that smells of new-mown hay and vanilla, and which Germans know from childhood as the flavor of green jelly. The syrup is the color of a traffic light. Visitors order it for the photograph, and about half of them finish it.
+Green is woodruff, a forest herb that smells of new-mown hay and vanilla, and which Germans know from childhood as the flavor of green jelly. The syrup is the color of a traffic light. Visitors order it for the photograph, and do not always finish it.
 
 The third answer is ohne, without, and for a long time it would have earned you a doubtful look. Under the syrup is Berliner Weisse, a wheat beer of about 3 percent, soured by the same sort of bacteria that make yogurt, with almost no hops at all. In the nineteenth century it was the city’s everyday drink, made by dozens of breweries. Napoleon’s soldiers are supposed to have called it the champagne of the north, a compliment that has been claimed for several beers. It matured in the bottle with a wild yeast, Brettanomyces, which gave it a scent of apples and flowers, and those who wanted something in it took caraway schnapps.
 

@@ -24,8 +24,7 @@ Should you own a sour cherry tree within reach of Brussels, it will be ripe abou
     kind: 'style',
     weekStart: '2027-07-12',
     title: 'More hops, less bitter',
-    summary:
-      'A hazy IPA can use twice the hops of a clear one and taste half as sharp. Watch the clock.',
+    summary: 'The difference between a hazy IPA and a clear one is mostly a matter of timing.',
     styleIds: ['hazy-ipa', 'american-ipa'],
     imageKey: 'hazy-ipa',
     body: `Sixty minutes to go. The kettle has come to the boil, and the brewer of a classic American IPA tips in the first hops. Their resin is hardly bitter as it comes; it takes a long boil to rearrange it into something that is. The same hour drives their fragrant oils up the chimney, which is why the street smells so good. Next door, the brewer of a hazy IPA adds a token handful, or goes for coffee.
@@ -84,7 +83,7 @@ A bottle and a tall glass will let you decide. Pour hard until the foam reaches 
     imageKey: 'american-ipa',
     body: `Two IPAs are in front of you. One is famous, has crossed an ocean or a continent, and is displayed in a handsome stack near the shop window. The other is from a brewery across town that you have barely heard of, and is in the cooler. Tip them up. The smudged dots on the first say that it was canned in January, and on the second, three weeks ago. Buy the second.
 
-What you pay for in an American IPA is a smell, and the compounds responsible are among the least stable things in beer. Some react with the trace of oxygen in the package. Some are absorbed by its lining. The grapefruit and pine go first, leaving a vague sweetness like stewed tea. Then the malt begins to oxidize toward honey and wet cardboard, and the bitterness loses its clean edge. An old IPA is perfectly safe. It is simply a different and duller beer than the one that won the medals.
+What you pay for in an American IPA is a smell, and the compounds responsible are among the least stable things in beer. Some react with the trace of oxygen in the package. Some are absorbed by its lining. The grapefruit and pine go first, leaving a vague sweetness like stewed tea. Then the malt begins to oxidize toward honey and wet cardboard, and the bitterness loses its clean edge. Nothing has spoiled, exactly, but this is no longer the beer that won the medals.
 
 Warmth speeds all of this up, so a month in a sunny window can do more harm than a season in the cold. As a rough guide, within a month of canning is excellent and within three is fine, if it has been refrigerated. Hazy IPAs are the most fragile, and can actually turn brownish gray.
 
@@ -117,7 +116,7 @@ The sugar need not be anything special. For pale beers it is generally the ordin
     summary: 'Four names have been tried for one beer, and the silliest won.',
     styleIds: ['black-ipa', 'american-porter', 'american-ipa'],
     imageKey: 'black-ipa',
-    body: `The objection to black IPA is that the P stands for pale. For a few years around 2010, when the beer was briefly everywhere, this kept a surprising number of adults awake, and several replacements were put forward.
+    body: `The objection to black IPA is that the P stands for pale. For a few years around 2010, when the beer was briefly everywhere, this was argued over with real heat, and several replacements were put forward.
 
 Cascadian dark ale was the candidate of the Pacific Northwest, which grows the hops and felt that it had popularized the style. This was poorly received in Vermont, where Greg Noonan’s pub in Burlington had been serving such a beer in the early 1990s. British historians added that Victorian brewers had shipped heavily hopped black beer to India by the boatload, and had called it porter.
 
@@ -141,7 +140,7 @@ Suspicion falls first on the glass. Look at the inside wall, below the surface. 
 
 The second suspect is whoever washed it. Detergent makes a foam of its own but destroys beer’s, and a dish towel can put back whatever the sink took off. We learn, however, that the glass was air-dried, and rinsed with cold water just before the pour.
 
-Which brings us to the basket of fries. Fat works its way into the wall of a bubble and pushes the proteins apart, and it takes very little. The amount on an upper lip is ample. Lip balm does it too. To reconstruct the crime, touch one fry to a healthy head and watch the crater spread.
+Which brings us to the basket of fries. Fat works its way into the wall of a bubble and pushes the proteins apart, and it takes very little. The amount on an upper lip is ample. Lip balm does it too. To reconstruct the crime, touch one fry to a fresh head and watch the crater spread.
 
 So it was the person who reported the death, as it so often is. No charges will be brought, since fries and pils are too good together. A napkin before each sip would prevent a recurrence.`,
   },
@@ -155,7 +154,7 @@ So it was the person who reported the death, as it so often is. No charges will 
     imageKey: 'american-pale-ale',
     body: `Its mother was part English Fuggle and part Russian. Its father was some pollen that blew past. The seedling was picked out in 1956 at the Department of Agriculture’s plots in Corvallis, Oregon, for the unexciting virtue of resisting mildew, and was given a number.
 
-Eleven years of trials later, it was promoted to a single acre near Salem. On paper it looked a good deal like Hallertauer Mittelfrüh, the delicate German hop that American lager brewers imported at some expense, and the hope was that it might serve as a substitute. The brewers were not interested. For three years the crop was picked, baled and put in a warehouse.
+Eleven years of trials later, it was promoted to a single acre near Salem. On paper it closely resembled Hallertauer Mittelfrüh, the delicate German hop that American lager brewers imported at some expense, and the hope was that it might serve as a substitute. The brewers were not interested. For three years the crop was picked, baled and put in a warehouse.
 
 Then disease struck the German fields, prices jumped, and Coors decided to take a chance. The hop was released in 1972 under the name Cascade, and farmers planted it in earnest. At this point people began to notice what the paperwork had not shown. Hallertauer smells of hay and meadow flowers. Cascade smells like someone peeling a grapefruit in a pine wood. In a mild lager it stuck out alarmingly, and the big orders tailed off.
 
@@ -195,9 +194,9 @@ The festival has never been loyal to a beer. It began in 1810 as a horse race fo
 
 Amber arrived in 1872. As the story goes, a tent keeper named Michael Schottenhamel was facing a shortage after a warm summer, and the Franziskaner brewery offered him a stronger, paler beer that it had made in the Viennese style. He charged extra for it, and it sold out. That Märzen, rich and toasty, ruled the meadow for about a century, long enough for emigrants, soldiers and tourists to carry the idea around the world.
 
-Gold crept in after the Second World War. The breweries, of which only six are admitted, found that customers preferred something less filling, and by about 1990 all of them had switched. Today’s festbier is like a helles with broader shoulders, and at around 6 percent it is a good deal stronger than it looks. One of those mugs holds more alcohol than three ordinary American bottles.
+Gold crept in after the Second World War. The breweries, of which only six are admitted, found that customers preferred something less filling, and by about 1990 all of them had switched. Today’s festbier is like a helles with broader shoulders, and at around 6 percent it is stronger than it looks. One of those mugs holds more alcohol than three ordinary American bottles.
 
-Nobody told the export market, or rather the export market did not wish to hear. Some Munich breweries still make the amber version, largely to send abroad. So our traveler has crossed the Atlantic in search of the old Bavarian beer, and has probably passed it going the other way.`,
+Foreign customers would not hear of it. Some Munich breweries still make the amber version, largely to send abroad. So our traveler has crossed the Atlantic in search of the old Bavarian beer, and has probably passed it going the other way.`,
   },
   {
     id: 'best-beer-in-the-world',
@@ -210,11 +209,11 @@ Nobody told the export market, or rather the export market did not wish to hear.
     imageKey: 'quadrupel',
     body: `The lanes around the abbey of Saint Sixtus, in the hop country of West Flanders, are about one tractor wide. In the summer of 2005 they filled with cars. The users of an American website, RateBeer, had ranked the abbey’s strongest ale as the best beer in the world, and the newspapers had picked it up.
 
-Any business school could have told the monks what to do next: raise the price, add a shift, license the name. They took none of these steps. They brew in order to afford being monks, they explained, and they were already brewing enough for that. Output stayed at roughly what a large brewery makes before lunch.
+Any business school could have told the monks what to do next: raise the price, add a shift, license the name. They took none of these steps. They brew in order to afford being monks, they explained, and they were already brewing enough for that. Output stayed at about half a million liters a year, which the largest breweries can manage before lunch.
 
 What they adjusted was the difficulty. Customers had to reserve by telephone, on a line that was almost permanently busy, give a license plate number, come at an appointed time and promise not to resell. The telephone has since given way to a website, in much the same spirit. When the abbey needed major building work, the community released a batch of gift packs to shops, raised the money, and stopped.
 
-And the beer? Westvleteren 12 is a quadrupel of about 10 percent, dark brown, tasting of figs, caramel and fresh bread, with a surprisingly dry finish. It is wonderful. So are Rochefort 10 and St. Bernardus Abt 12, the latter made a few miles away by a firm that brewed under license for the abbey until 1992. Both can be bought in an ordinary good shop, and when the three are served blind, the famous one does not reliably win.
+And the beer? Westvleteren 12 is a quadrupel of about 10 percent, dark brown, tasting of figs, caramel and fresh bread, with a surprisingly dry finish. It is wonderful. So are Rochefort 10 and St. Bernardus Abt 12, the latter made a few miles away by a firm that brewed under license for the abbey until 1992. Both can be bought in an ordinary good shop, and it would be a brave taster who promised to pick the famous one of the three blind.
 
 But nobody has driven across Belgium for those, or been put on hold. It would be interesting to know how many points that is worth.`,
   },
