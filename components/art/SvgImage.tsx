@@ -1,5 +1,7 @@
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
 
+import { encodeDataUri } from './svg';
+
 type SvgImageProps = Pick<ImageProps, 'contentFit' | 'style'> & {
   /** Identifies the markup: `drawMarkup` runs once per key. Keys must come from a bounded set. */
   cacheKey: string;
@@ -11,8 +13,7 @@ const sourcesByKey = new Map<string, ImageSource>();
 function getSource(cacheKey: string, drawMarkup: () => string): ImageSource {
   let source = sourcesByKey.get(cacheKey);
   if (!source) {
-    // expo-image on Android decodes every data URI as base64.
-    source = { uri: `data:image/svg+xml;base64,${btoa(drawMarkup())}` };
+    source = { uri: encodeDataUri(drawMarkup()) };
     sourcesByKey.set(cacheKey, source);
   }
   return source;

@@ -7,12 +7,17 @@
  * separated by spaces.
  */
 
-export function roundCoordinate(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
 export function drawDocument(width: number, height: number, ...children: string[]): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${children.join('')}</svg>`;
+}
+
+/** Uses base64, the only data URI encoding that expo-image decodes on Android. */
+export function encodeDataUri(markup: string): string {
+  return `data:image/svg+xml;base64,${btoa(markup)}`;
 }
 
 function roundPathData(pathData: string): string {

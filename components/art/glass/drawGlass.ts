@@ -75,7 +75,8 @@ function drawBeer(shape: GlassShape, pour: Pour, idPrefix: string): string {
 
 /** Traces the foam above the rim, from the rim's left end to its right end. */
 function traceCrown({ rimY, rimRadius }: GlassShape, pour: Pour): string {
-  const formatPoint = (ratio: number, height: number) => `${ratio * rimRadius} ${rimY - height}`;
+  const formatPoint = (ratio: number, height: number) =>
+    `${ratio * rimRadius} ${rimY - height * (0.6 + rimRadius / 40)}`;
   const points: [ratio: number, height: number][] = pour.hasBillowingHead
     ? [
         [-1.22, 3],

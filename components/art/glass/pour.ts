@@ -37,10 +37,11 @@ const RUBY_RATIOS: Partial<Record<StyleId, number>> = {
   quadrupel: 0.15,
   'wee-heavy': 0.15,
   doppelbock: 0.2,
+  'barley-wine': 0.15,
 };
 
 function getFoamColor(style: Style, darkness: number): string {
-  return style.id === 'fruit-lambic' ? '#FBD5DC' : mixColors('#FFFDF6', '#DDB98A', darkness);
+  return style.id === 'fruit-lambic' ? '#FBD5DC' : mixColors('#FFFDF6', '#DDB98A', darkness ** 1.5);
 }
 
 export function getPour(style: Style): Pour {
@@ -55,11 +56,11 @@ export function getPour(style: Style): Pour {
       '#8A1420',
       RUBY_RATIOS[style.id] ?? 0,
     );
-    return mixColors(clearColor, '#FBD98A', haze * 0.3);
+    return mixColors(clearColor, '#FBD98A', haze * 0.34 * (1 - darkness));
   };
   return {
-    topColor: getBeerColor(0.85),
-    bottomColor: getBeerColor(0.1 + haze * 0.45 + darkness ** 2 * 0.45),
+    topColor: getBeerColor(0.85 - haze * 0.4),
+    bottomColor: getBeerColor(haze * 0.25 + darkness * 0.6),
     foamColor: getFoamColor(style, darkness),
     headRatio: 0.07 + carbonation * 0.028,
     hasBillowingHead: carbonation >= 3,

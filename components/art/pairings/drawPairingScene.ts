@@ -1,4 +1,5 @@
 import type { ColorScheme } from '@/constants/palette';
+import type { FamilyId } from '@/content/families';
 import type { StyleId } from '@/content/styleIds';
 import type { PairingImageKey } from '@/content/types';
 import { getStyle } from '@/data/catalog';
@@ -39,30 +40,39 @@ const WALL_DECORATIONS = {
 
 type TableSetting = [
   styleId: StyleId,
+  /** The family whose color the room takes, chosen to contrast with the dish. */
+  roomFamilyId: FamilyId,
   surface: keyof typeof SURFACES,
   leftDecoration: keyof typeof WALL_DECORATIONS,
   rightDecoration: keyof typeof WALL_DECORATIONS,
 ];
 
 const TABLE_SETTINGS: Record<PairingImageKey, TableSetting> = {
-  'pairing-cheese': ['dubbel', 'planks', 'window', 'bottleShelves'],
-  'pairing-chili': ['munich-helles', 'planks', 'pans', 'window'],
-  'pairing-shellfish': ['irish-stout', 'stone', 'window', 'menuBoard'],
-  'pairing-grill': ['american-amber-ale', 'checkeredCloth', 'pans', 'menuBoard'],
-  'pairing-chocolate': ['imperial-stout', 'planks', 'bottleShelves', 'window'],
-  'pairing-pizza': ['american-pale-ale', 'checkeredCloth', 'menuBoard', 'bottleShelves'],
-  'pairing-fried': ['german-pils', 'checkeredCloth', 'menuBoard', 'window'],
-  'pairing-salad': ['witbier', 'checkeredCloth', 'window', 'pans'],
-  'pairing-sushi': ['kolsch', 'planks', 'bottleShelves', 'menuBoard'],
-  'pairing-stew': ['flanders-red', 'planks', 'pans', 'bottleShelves'],
-  'pairing-sausage': ['marzen', 'checkeredCloth', 'window', 'bottleShelves'],
-  'pairing-fruit-dessert': ['fruit-lambic', 'checkeredCloth', 'window', 'window'],
+  'pairing-cheese': ['barley-wine', 'abbey-farmhouse', 'planks', 'window', 'bottleShelves'],
+  'pairing-chili': ['vienna-lager', 'lager', 'planks', 'pans', 'window'],
+  'pairing-shellfish': ['irish-stout', 'wheat', 'stone', 'window', 'menuBoard'],
+  'pairing-grill': ['american-amber-ale', 'ipa', 'checkeredCloth', 'pans', 'menuBoard'],
+  'pairing-chocolate': ['fruit-lambic', 'sour-wild', 'planks', 'bottleShelves', 'window'],
+  'pairing-pizza': ['american-pale-ale', 'ipa', 'checkeredCloth', 'menuBoard', 'bottleShelves'],
+  'pairing-fried': ['german-pils', 'wheat', 'checkeredCloth', 'menuBoard', 'window'],
+  'pairing-salad': ['witbier', 'pale-ale', 'checkeredCloth', 'window', 'pans'],
+  'pairing-sushi': [
+    'international-pale-lager',
+    'amber-brown',
+    'planks',
+    'bottleShelves',
+    'menuBoard',
+  ],
+  'pairing-stew': ['flanders-red', 'porter-stout', 'planks', 'pans', 'bottleShelves'],
+  'pairing-sausage': ['hefeweizen', 'wheat', 'checkeredCloth', 'window', 'bottleShelves'],
+  'pairing-fruit-dessert': ['tripel', 'abbey-farmhouse', 'checkeredCloth', 'window', 'window'],
 };
 
 export function drawPairingScene(imageKey: PairingImageKey, scheme: ColorScheme): string[] {
-  const [styleId, surface, leftDecoration, rightDecoration] = TABLE_SETTINGS[imageKey];
+  const [styleId, roomFamilyId, surface, leftDecoration, rightDecoration] =
+    TABLE_SETTINGS[imageKey];
   const style = getStyle(styleId);
-  const colors = getSceneColors(style.familyId, 'dawn', scheme);
+  const colors = getSceneColors(roomFamilyId, 'dawn', scheme);
   return [
     drawLayers(
       [
@@ -83,9 +93,9 @@ export function drawPairingScene(imageKey: PairingImageKey, scheme: ColorScheme)
       ],
       colors,
     ),
-    drawGroup({ x: 262, y: 177, scale: 1.25 }, drawGlass(style, { scheme, outlineWidth: 0.9 })),
+    drawGroup({ x: 260, y: 177, scale: 1.25 }, drawGlass(style, { scheme, outlineWidth: 0.9 })),
     drawGroup(
-      { x: 158, y: 182, scale: 1.08 },
+      { x: 164, y: 181, scale: 1.02 },
       fillPath('#000000', traceEllipse(0, 0, 60, 4.5), 0.2),
       ...DISHES[imageKey](),
     ),

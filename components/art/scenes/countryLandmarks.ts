@@ -16,20 +16,16 @@ import {
 } from './sceneParts';
 
 function createHopBine(x: number, height: number): Layer[] {
-  const traceLeaves = (side: number, radius: number) =>
-    repeatShape(Math.floor(height / 8) - 1, (index) =>
-      traceEllipse(
-        x + side * (index % 2 ? 3.5 : -3),
-        9 - height + index * 8,
-        radius * (1 - index * 0.035),
-        radius * 1.1,
-      ),
-    );
+  const traceColumn = (shape: string, offsetX: number, offsetY: number, step: number) =>
+    traceGrid(shape, x + offsetX, offsetY - height, 1, 0, Math.floor((height - 8) / step), step);
   return [
     ['dark', `M${x} 6V${-height - 5}`, 1.3],
-    ['roof', traceLeaves(1, 6)],
-    ['foliage', traceLeaves(-1, 5)],
-    ['wall', traceLeaves(1.2, 1.7)],
+    ['roof', traceColumn('q10 -6 13 6q-10 3 -13 -6Zm0 5q-3 9 -13 6q3 -12 13 -6Z', 0, 4, 10)],
+    ['foliage', traceColumn('q-2 10 -12 8q1 -13 12 -8Zm-3 5q11 -4 11 9q-10 1 -11 -9Z', 2, 1, 10)],
+    [
+      'wall',
+      traceColumn('c4 0 3 4 0 6c-3 -2 -4 -6 0 -6Zm10 9c4 0 3 4 0 6c-3 -2 -4 -6 0 -6Z', -5, 7, 19),
+    ],
   ];
 }
 
@@ -69,13 +65,15 @@ function createSheep(x: number, y: number): Layer[] {
   ];
 }
 
-function createHaystack(x: number, y: number, size: number): Layer[] {
-  const traceStack = (left: number) =>
-    `M${x + left * size} ${y}Q${x + left * size} ${y - size * 1.2} ${x} ${y - size * 1.7}Q${x + size} ${y - size * 1.2} ${x + size} ${y}Z`;
+function createHayBale(x: number, y: number, radius: number): Layer[] {
+  const traceRing = (ratio: number) => traceCircle(x, y - radius, radius * ratio);
   return [
-    ['wall', traceStack(-1)],
-    ['brick', traceStack(0.35)],
-    ['roof', `M${x} ${y - size * 1.7}v-4M${x - size} ${y}h${size * 2}`, 1.2],
+    [
+      'foliage',
+      `M${x} ${y}v${-2 * radius}h${radius * 0.8}a${radius} ${radius} 0 0 1 0 ${2 * radius}Z`,
+    ],
+    ['wall', traceRing(1)],
+    ['brick', traceRing(0.97) + traceRing(0.68) + traceRing(0.42) + traceRing(0.16), 0.9],
   ];
 }
 
@@ -188,11 +186,12 @@ export const COUNTRY_LANDMARKS = {
     ...createSheep(42, 7),
   ],
   harvest: () => [
-    ...createPoplar(-58, 78),
-    ...createPoplar(-42, 58),
-    ...createHaystack(42, 2, 12),
-    ...createHaystack(18, 5, 16),
-    ...createHaystack(-18, 10, 24),
+    ...createPoplar(-56, 104),
+    ...createPoplar(-36, 80),
+    ...createTree(2, 56),
+    ...createHayBale(38, 0, 7),
+    ...createHayBale(12, 4, 11),
+    ...createHayBale(-30, 12, 17),
   ],
   stag: () => [
     createFirs('roof', [-60, 66]),

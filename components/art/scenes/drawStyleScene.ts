@@ -14,7 +14,8 @@ const SURFACES_BY_GROUND = {
   meadow: SURFACES.planks,
   field: SURFACES.planks,
   cobbles: SURFACES.checkeredCloth,
-  water: SURFACES.stone,
+  openWater: SURFACES.planks,
+  river: SURFACES.stone,
 };
 
 export function drawStyleScene(style: Style, scheme: ColorScheme): string[] {

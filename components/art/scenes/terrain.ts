@@ -12,7 +12,7 @@ export const BACKDROPS = {
       'M0 84L30 52L58 80L76 70L122 34L160 84L200 100L246 76L282 42L312 76L336 62L366 36L400 76V156H0Z',
     ],
     [
-      'cloud',
+      'ripple',
       'M122 34L99 52l13 -2l3 10l9 -9l17 8ZM282 42L263 60l12 -3l6 8l5 -9l13 5ZM366 36L346 53l12 -2l5 8l6 -8l14 5ZM30 52L16 67l10 -3l5 6l4 -6l10 3Z',
     ],
     [
@@ -24,7 +24,7 @@ export const BACKDROPS = {
   volcano: () => [
     ['distant', 'M0 110L50 92L96 108L170 116Q236 92 272 42l9 -4l10 6Q330 98 400 108V156H0Z'],
     [
-      'cloud',
+      'ripple',
       'M272 42l9 -4l10 6q10 14 22 25l-14 -4l-2 12l-11 -13l-8 14l-6 -14l-20 5q12 -14 20 -27Z',
     ],
     FOOTHILLS,
@@ -64,15 +64,33 @@ export const BACKDROPS = {
       `M-14 156V110${'h12l8 -12l8 12h8v-14l5 -26l5 26v20h12v-12h6v-6h4v6h14l8 10v-4h20l9 -12l9 12h14'.repeat(3)}V156Z`,
     ],
     ['far', `M0 156V130${'l9 -12l9 12h6v-10h4v-5h3v5h14l7 10h8l7 -9l7 9h6'.repeat(5)}V156Z`],
+    ['distant', traceGrid('h2.5v4h-2.5Zm5 0h2.5v4h-2.5Z', 5, 132, 16, 28, 2, 9)],
   ],
   sea: () => [
     ['distant', 'M0 102Q30 94 60 108T136 130H0ZM400 110Q360 106 336 120T280 130H400Z'],
     ['water', 'M0 129H400V156H0Z'],
-    ['cloud', scatterShapes(18, [0, 133, 390, 16], (x, y, size) => `M${x} ${y}h${size * 16}`), 0.7],
+    [
+      'ripple',
+      scatterShapes(18, [0, 133, 390, 16], (x, y, size) => `M${x} ${y}h${size * 16}`),
+      0.7,
+    ],
   ],
 } satisfies Record<string, () => Layer[]>;
 
 const GROUND_PATH = 'M0 151H400V200H0Z';
+
+function createWater(): Layer[] {
+  return [
+    ['water', GROUND_PATH],
+    [
+      'ripple',
+      repeatShape(14, (index) =>
+        traceWaves(index * 29, 156.5 + ((index * 5) % 12), 1 + (index % 2)),
+      ),
+      0.8,
+    ],
+  ];
+}
 
 export const GROUNDS = {
   meadow: () => [
@@ -98,16 +116,14 @@ export const GROUNDS = {
     ['ground', GROUND_PATH],
     ['shade', traceGrid('h7m0 5h8', 0, 156, 27, 15, 2, 10), 2.4],
   ],
-  water: () => [
-    ['water', GROUND_PATH],
-    ['cloud', scatterShapes(15, [-10, 156, 400, 13], (x, y) => traceWaves(x, y, 2)), 0.8],
-  ],
+  openWater: createWater,
+  river: () => [...createWater(), ['brick', 'M0 151.5H400', 1.6]],
 } satisfies Record<string, () => Layer[]>;
 
 /** What the glass stands on. */
 export const SURFACES = {
   planks: () => [
-    ['roof', 'M0 170H400V200H0Z'],
+    ['tableShade', 'M0 170H400V200H0Z'],
     [
       'dark',
       repeatShape(
@@ -116,18 +132,18 @@ export const SURFACES = {
       ),
       0.8,
     ],
-    ['foliage', 'M0 170H400', 1.6],
+    ['table', 'M0 170H400', 1.6],
   ],
   stone: () => [
-    ['foliage', 'M0 170H400V200H0Z'],
-    ['roof', 'M0 187H400V200H0Z'],
+    ['table', 'M0 170H400V200H0Z'],
+    ['tableShade', 'M0 187H400V200H0Z'],
     ['dark', `M0 187H400${traceGrid('v13', 20, 187, 10, 40)}`, 0.9],
-    ['roof', 'M0 170H400', 1.2],
+    ['tableShade', 'M0 170H400', 1.2],
   ],
   checkeredCloth: () => [
-    ['foliage', 'M0 170H400V200H0Z'],
+    ['table', 'M0 170H400V200H0Z'],
     [
-      'roof',
+      'tableShade',
       repeatShape(4, (row) =>
         repeatShape(11, (column) => {
           const formatCorner = (columnOffset: number, rowOffset: number) =>

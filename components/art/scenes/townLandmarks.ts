@@ -128,7 +128,7 @@ export const TOWN_LANDMARKS = {
     ...createHighRise(-6, 29, 88, 'wall'),
     ...createHighRise(-54, 24, 42, 'wall'),
     ...createHighRise(44, 30, 34, 'wall'),
-    ['dark', 'M38 -34l1 -6v-10l6 -5l6 5v10l1 6h-2l-1 -5h-8l-1 5Z'],
+    ['dark', 'M38 -34l1 -6v-10l6 -5l6 5v10l1 6h-2l-1 -5h-8l-1 5ZM-80 0H64l3 5H-80Z'],
   ],
   televisionTower: () => [
     ['wall', 'M-6 0l3.5 -106h5L6 0Z'],

@@ -82,7 +82,6 @@ export const WATER_LANDMARKS = {
     ['roof', `M-80 0H64v5H-80Z${traceGrid('v14h3.5v-14Z', -70, -2, 8, 18)}`],
   ],
   lighthouse: () => [
-    ['cloud', 'M-12 -90L-80 -104v24ZM-12 -90L62 -104v24Z'],
     ...createHouse(18, 42, 32),
     ['wall', 'M-26 -10l6 -72h16l6 72Z'],
     ['shade', 'M-6 -10l-3 -72h5l6 72Z'],

@@ -1,7 +1,23 @@
-/** Each piece is about 130 wide and rests on the origin. */
-import { fillPath, strokePath, traceEllipse, traceGrid } from '../svg';
+import { drawGroup, fillPath, strokePath, traceEllipse, traceGrid } from '../svg';
 
 export const CREAM = '#FFF9EA';
+export const HERB_GREEN = '#4C8034';
+export const TOMATO_RED = '#D8402C';
+
+type Placement = [x: number, y: number, angle?: number];
+
+export function drawCopies(placements: Placement[], ...children: string[]): string {
+  return placements.map(([x, y, angle]) => drawGroup({ x, y, angle }, ...children)).join('');
+}
+
+export function drawLemonWedge(x: number, y: number): string {
+  return drawGroup(
+    { x, y, angle: -12 },
+    fillPath('#EDBE1E', 'M-14 -10a14 12 0 0 0 28 0Z'),
+    fillPath('#FBEA8E', 'M-11.5 -10a11.5 9.5 0 0 0 23 0Z'),
+    strokePath(CREAM, 0.9, 'M-7 -3L0 -10V-1M0 -10L7 -3'),
+  );
+}
 
 export function drawPlate(): string {
   return (
