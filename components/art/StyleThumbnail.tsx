@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { FAMILIES_BY_ID } from '@/content/families';
 import type { Style } from '@/content/types';
 import { mixColors } from '@/data/beerColor';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,11 +10,12 @@ import { SvgImage } from './SvgImage';
 
 type StyleThumbnailProps = { beerStyle: Style | undefined; width: number; height: number };
 
-const TINT_RATIOS = { light: 0.17, dark: 0.22 };
+const TINT_RATIOS = { light: 0.42, dark: 0.22 };
 
 export function StyleThumbnail({ beerStyle, width, height }: StyleThumbnailProps) {
-  const { scheme, colors, getFamilyColor } = useTheme();
-  const tint = beerStyle ? getFamilyColor(beerStyle.familyId) : colors.outline;
+  const { scheme, colors } = useTheme();
+  // The light theme's family colors are too dark to keep their hue in a pale tint.
+  const tint = beerStyle ? FAMILIES_BY_ID[beerStyle.familyId].darkColorHex : colors.outline;
   const backgroundColor = mixColors(colors.field, tint, TINT_RATIOS[scheme]);
   return (
     <SvgImage

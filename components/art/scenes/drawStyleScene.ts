@@ -31,9 +31,9 @@ export function drawStyleScene(style: Style, scheme: ColorScheme): string[] {
     drawGroup({ x: 76, y: 151 }, drawLayers(LANDMARKS[leftLandmark](), colors)),
     drawGroup({ x: 324, y: 151, mirrored: true }, drawLayers(LANDMARKS[rightLandmark](), colors)),
     drawLayers(SURFACES_BY_GROUND[ground](), colors),
-    drawGroup({ x: 200, y: 178, scale: 1.48 }, drawGlass(style, { scheme, outlineWidth: 0.85 })),
+    drawGroup({ x: 200, y: 177, scale: 1.46 }, drawGlass(style, { scheme, outlineWidth: 0.85 })),
     drawGroup(
-      { x: isGarnishOnLeft ? 141 : 259, y: 180 },
+      { x: isGarnishOnLeft ? 141 : 259, y: 178 },
       fillPath('#000000', traceEllipse(0, 0, 22, 2.6), 0.2),
       ...GARNISHES[garnish](),
     ),

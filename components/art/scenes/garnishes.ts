@@ -10,7 +10,6 @@ import {
   traceCircle,
   traceEllipse,
   traceGrid,
-  traceSpeckles,
 } from '../svg';
 
 export function drawLeaf(

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getSrmColor, getStyleColorRange } from '@/data/beerColor';
 import { getStyle } from '@/data/catalog';
