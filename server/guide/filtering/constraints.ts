@@ -1,0 +1,157 @@
+import type { StyleId } from '@/content/styleIds';
+import type { Style } from '@/content/types';
+import { getStyle } from '@/data/catalog';
+import { getMetricMidpoint } from '@/data/styleMetrics';
+
+import { isDesired, isUnwanted } from '../reading/stances';
+import type { Mention, NumericLimit, Reading } from '../reading/types';
+import { sumBy } from '../taste/measures';
+import { QUALITIES, type QualityId } from '../taste/qualities';
+import { type Diet, DIET_PICKS } from '../vocabulary/intents';
+
+export type Constraint = {
+  /** Completes "I had to bend on ...". */
+  description: string;
+  /** 0 when `style` satisfies the constraint, and larger the further it is from doing so. */
+  measureViolation(style: Style): number;
+};
+
+const AVOIDED_MAX_MEASURE = 0.45;
+const MODERATED_MAX_MEASURE = 0.7;
+/** "Less sweet than X" allows this fraction of X's measure. */
+const LESS_RATIO = 0.62;
+const MORE_MARGIN = 0.1;
+/** Absorbs floating-point error in a midpoint such as (4.2 + 4.8) / 2. */
+const EPSILON = 1e-9;
+
+const LIMIT_DESCRIPTIONS = { abv: 'the strength', ibu: 'the bitterness', srm: 'the color' };
+
+function requireStyle(description: string, isAllowed: (style: Style) => boolean): Constraint {
+  return { description, measureViolation: (style) => Number(!isAllowed(style)) };
+}
+
+function requireRange(
+  description: string,
+  measure: (style: Style) => number,
+  { min = -Infinity, max = Infinity },
+): Constraint {
+  return {
+    description,
+    measureViolation: (style) =>
+      Math.max(0, min - measure(style) - EPSILON, measure(style) - max - EPSILON),
+  };
+}
+
+function constrainMetric({ metric, ...bounds }: NumericLimit): Constraint {
+  return requireRange(
+    LIMIT_DESCRIPTIONS[metric],
+    (style) => getMetricMidpoint(style, metric),
+    bounds,
+  );
+}
+
+function listStyleIds(mentions: readonly Mention<'styles'>[]): StyleId[] {
+  return [...new Set(mentions.flatMap(({ styleIds }) => styleIds))];
+}
+
+export function measureGroup(styleIds: readonly StyleId[], qualityId: QualityId): number {
+  return sumBy(styleIds, (id) => QUALITIES[qualityId].measure(getStyle(id))) / styleIds.length;
+}
+
+/** Returns the beer or style that "weaker" or "more bitter" is relative to. */
+export function findBaseline({ styles }: Reading): Mention<'styles'> | undefined {
+  return styles.find(({ stance }) => stance === 'baseline') ?? styles.find(isDesired);
+}
+
+export function listDiets({ intents }: Reading): Diet[] {
+  return (['alcoholFree', 'glutenFree'] as const).filter((diet) => intents.has(diet));
+}
+
+function isQualityDesired({ flavors }: Reading, ...qualityIds: QualityId[]): boolean {
+  return flavors.some(
+    (flavor) => isDesired(flavor) && qualityIds.includes(flavor.entry.qualities[0]),
+  );
+}
+
+function constrainDislike({ entry, stance }: Mention<'flavor'>, reading: Reading): Constraint {
+  const [qualityId] = entry.qualities;
+  const { noun, measure, isNoticeable } = QUALITIES[qualityId];
+  const description = `the ${noun}`;
+  const maxMeasure = stance === 'avoided' ? AVOIDED_MAX_MEASURE : MODERATED_MAX_MEASURE;
+  const isAllowed = (style: Style) =>
+    isNoticeable ? !isNoticeable(style) : measure(style) <= maxMeasure;
+
+  // "Sour but not too sour" only rules out the extreme.
+  if (isQualityDesired(reading, qualityId))
+    return requireRange(description, measure, { max: 0.85 });
+
+  // "An IPA that isn't too bitter" is judged among IPAs, none of which meets the usual limit.
+  const ordered = listStyleIds(
+    reading.styles.filter((style) => style.role !== 'beer' && isDesired(style)),
+  ).map(getStyle);
+  if (ordered.length > 1 && !ordered.some(isAllowed)) {
+    const mildest = Math.min(...ordered.map(measure)) + 0.13;
+    return requireStyle(
+      description,
+      (style) => isAllowed(style) || (ordered.includes(style) && measure(style) <= mildest),
+    );
+  }
+  // "Hoppy but not bitter" is judged on perceived bitterness, since no hoppy style is low in IBU.
+  if (qualityId === 'bitter' && isQualityDesired(reading, 'hoppy', 'tropical', 'hazy')) {
+    return requireStyle(
+      description,
+      (style) => isAllowed(style) || (style.traits.hopAroma >= 3 && style.traits.bitterness <= 2),
+    );
+  }
+  return { description, measureViolation: (style) => (isAllowed(style) ? 0 : 1 + measure(style)) };
+}
+
+function constrainFlavor(flavor: Mention<'flavor'>, reading: Reading): Constraint[] {
+  const [qualityId] = flavor.entry.qualities;
+  const { noun, adjective, measure, isDelivered } = QUALITIES[qualityId];
+  const baseline = findBaseline(reading);
+  if (baseline && (flavor.stance === 'more' || flavor.stance === 'less')) {
+    const value = measureGroup(baseline.styleIds, qualityId);
+    // "A weaker stout" compares within the group, "weaker than a stout" against it.
+    const isWithinGroup = baseline.stance !== 'baseline' && baseline.styleIds.length > 1;
+    const bounds =
+      flavor.stance === 'more'
+        ? { min: isWithinGroup ? value : Math.min(1, value + MORE_MARGIN) }
+        : { max: isWithinGroup ? value : value * LESS_RATIO };
+    return [requireRange(`the ${noun}`, measure, bounds)];
+  }
+  if (isUnwanted(flavor)) return [constrainDislike(flavor, reading)];
+  if (!isDelivered || !(flavor.stance === 'wanted' || flavor.stance === 'more')) return [];
+  return [
+    {
+      description: `“${adjective}”`,
+      measureViolation: (style) => (isDelivered(style) ? 0 : 2 - measure(style)),
+    },
+  ];
+}
+
+/** Returns the constraints of a request, the last to give way first. */
+export function listConstraints(reading: Reading): Constraint[] {
+  const { flavors, styles, origins, limits, intents } = reading;
+  const diets = listDiets(reading);
+  const excludedIds = listStyleIds(
+    [...styles, ...origins].filter(
+      (mention) => isUnwanted(mention) || mention.stance === 'baseline',
+    ),
+  );
+  if (intents.has('dairyFree')) excludedIds.push('milk-stout');
+  const originIds = listStyleIds(origins.filter(isDesired));
+  // The strength of the ordinary style says nothing about its alcohol-free version.
+  const applicableLimits = limits.filter(
+    ({ metric }) => !intents.has('alcoholFree') || metric !== 'abv',
+  );
+
+  return [
+    requireStyle('your diet', ({ id }) => diets.every((diet) => DIET_PICKS[diet].includes(id))),
+    ...applicableLimits.map(constrainMetric),
+    requireStyle('the styles you ruled out', ({ id }) => !excludedIds.includes(id)),
+    ...flavors.filter(isUnwanted).flatMap((flavor) => constrainFlavor(flavor, reading)),
+    ...flavors.filter(isDesired).flatMap((flavor) => constrainFlavor(flavor, reading)),
+    requireStyle('the country', ({ id }) => originIds.length === 0 || originIds.includes(id)),
+  ];
+}

@@ -1,0 +1,50 @@
+import { sumBy } from '../taste/measures';
+import type { Prominence } from '../vocabulary/types';
+import { isCue } from './senses';
+import type { Food, Mention, Token } from './types';
+
+export const PROMINENCE_WEIGHTS: Record<Prominence, number> = { 1: 0.2, 2: 0.5, 3: 1 };
+const ACCOMPANIMENT_FACTOR = 0.45;
+const MAX_LABEL_TERM_COUNT = 3;
+
+type FoodMention = Mention<'food'>;
+
+/** Groups adjacent terms, so that "grilled lamb kebabs" is one dish. */
+function groupDishes(mentions: readonly FoodMention[]): FoodMention[][] {
+  const dishes: FoodMention[][] = [];
+  for (const mention of mentions) {
+    const dish = dishes.at(-1);
+    if (dish?.at(-1)?.tokenIndex === mention.tokenIndex - 1) dish.push(mention);
+    else dishes.push([mention]);
+  }
+  return dishes;
+}
+
+function getDishLabel(dish: readonly FoodMention[]): string {
+  const labels = new Set(dish.slice(-MAX_LABEL_TERM_COUNT).map(({ label }) => label));
+  return [...labels, ...(dish.at(-1)?.role === 'dish' ? [] : ['food'])].join(' ');
+}
+
+/** Weighs the foods of a request against each other, largest share first. */
+export function readMeal(mentions: readonly FoodMention[], tokens: readonly Token[]): Food[] {
+  const dishes = groupDishes(mentions);
+  const isNamed = (dish: FoodMention[]) => dish.some(({ role }) => role !== 'preparation');
+  const mainDish = dishes.find(isNamed);
+  const mainIndex = mainDish?.[0]?.tokenIndex ?? Infinity;
+  const sidesIndex = tokens.findIndex(
+    ({ sense }, index) => index > mainIndex && isCue(sense, 'with'),
+  );
+
+  const foods = dishes.flatMap((dish) => {
+    // A detached description, as in "the curry is spicy", belongs to the main dish.
+    const label = getDishLabel(isNamed(dish) ? dish : (mainDish ?? dish));
+    return dish.map(({ entry, tokenIndex }) => {
+      const factor = sidesIndex >= 0 && tokenIndex > sidesIndex ? ACCOMPANIMENT_FACTOR : 1;
+      return { label, entry, share: PROMINENCE_WEIGHTS[entry.prominence] * factor };
+    });
+  });
+  const total = sumBy(foods, ({ share }) => share);
+  return foods
+    .map((food) => ({ ...food, share: food.share / total }))
+    .sort((first, second) => second.share - first.share);
+}

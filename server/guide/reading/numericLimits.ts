@@ -1,0 +1,149 @@
+import type { Metric } from '@/data/styleMetrics';
+
+import type { NumericLimit } from './types';
+
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
+const NUMBER_WORD = new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g');
+
+const NUMBER = String.raw`\d{1,3}(?:\.\d{1,2})?`;
+const UNIT = String.raw`(?:%|(?:percent|per cent|pct|abv|ibus?|srm)\b)`;
+const QUANTITY = new RegExp(
+  String.raw`(?<![\w.$£€])(${NUMBER})(?: ?${UNIT}? ?(?:-|–|to|and|or) ?(${NUMBER}))?(?!\d)(?: ?-?ish)?( ?\+)?(?: ?(${UNIT}))?(?: (?:abv|alcohol))?`,
+  'g',
+);
+
+const CONTEXT_LENGTH = 48;
+const APPROXIMATION = '(?: (?:about|around|like|say|roughly|maybe|a|the|of|is|at))* ?$';
+const BELOW = new RegExp(
+  `(?:\\b(?:under|below|beneath|sub-?|(?:less|lower|weaker|lighter|fewer) th[ae]n|south of)|<)${APPROXIMATION}`,
+);
+const ABOVE = new RegExp(
+  `(?:\\b(?:over|above|past|beyond|exceed(?:s|ing)?|(?:more|higher|stronger|greater|bigger|heavier) th[ae]n|north of)|>)${APPROXIMATION}`,
+);
+const AT_MOST = new RegExp(
+  `(?:\\b(?:max(?:imum)?|at most|up to|cap(?:ped)?(?: it)?|limit|ceiling|within|tops? out)(?: abv| ibus?)?:?|<=|≤)${APPROXIMATION}`,
+);
+const AT_LEAST = new RegExp(
+  `(?:\\b(?:min(?:imum)?|at ?least|upwards?|starting)(?: abv| ibus?)?:?|>=|≥)${APPROXIMATION}`,
+);
+const AT_MOST_SUFFIX =
+  /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
+const AT_LEAST_SUFFIX =
+  /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the )?least|(?:or|and) (?:more|over|above|higher|stronger|up(?:wards)?))\b)/;
+const EXCESS_SUFFIX =
+  /^ (?:is|are|was|would be) (?:way |just |a bit )?(?:too (?:much|strong|high|bitter)|out|a no)\b/;
+const NEGATION =
+  /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|shouldnt)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
+const DIRECT_NEGATION =
+  /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont) (?:want|go|give me))(?: anything| to go| beers?)? $/;
+const METRIC_NAME = /\b(?:abv|alcohol|strength|ibus?|bitterness|srm)\b/g;
+const PHRASE_END =
+  /^(?: ?$| ?[,.!?;)]| (?:please|pls|and|but|with|for|that|if|though|tonight|thanks)\b)/;
+const NOT_A_STRENGTH =
+  /^ (?:dark|cocoa|cacao|chocolate|sure|off|milk|fat|battery|chance|raise|tip)\b/;
+
+const MAX_ABV = 20;
+/** Keeps "under 5%" from admitting a style whose midpoint is exactly 5. */
+const STRICT_MARGIN = 0.01;
+const TOLERANCES: Record<Metric, number> = { abv: 0.5, ibu: 8, srm: 4 };
+
+type Bounds = Omit<NumericLimit, 'metric'>;
+
+function readBounds(value: number, before: string, after: string): Bounds | undefined {
+  const atMost = { min: 0, max: value };
+  const atLeast = { min: value, max: Infinity };
+  const under = { min: 0, max: value - STRICT_MARGIN };
+  if (EXCESS_SUFFIX.test(after)) return under;
+
+  const below = BELOW.exec(before);
+  if (below) return DIRECT_NEGATION.test(before.slice(0, below.index)) ? atLeast : under;
+  const above = ABOVE.exec(before);
+  if (above) {
+    const isNegated = NEGATION.test(before.slice(0, above.index));
+    return isNegated ? atMost : { min: value + STRICT_MARGIN, max: Infinity };
+  }
+  if (AT_MOST.test(before)) return atMost;
+  if (AT_LEAST.test(before) || AT_LEAST_SUFFIX.test(after)) return atLeast;
+  return AT_MOST_SUFFIX.test(after) ? atMost : undefined;
+}
+
+function getMetric(name = ''): Metric {
+  if (/ibu|bitter/.test(name)) return 'ibu';
+  return name === 'srm' ? 'srm' : 'abv';
+}
+
+function readLimit(quantity: RegExpExecArray, text: string): NumericLimit | undefined {
+  const [matched, first, second, plusSign = '', unit] = quantity;
+  const end = quantity.index + matched.length;
+  const before = text.slice(Math.max(0, quantity.index - CONTEXT_LENGTH), quantity.index);
+  const after = plusSign + text.slice(end, end + CONTEXT_LENGTH);
+  const metricName =
+    unit ??
+    before
+      .slice(-CONTEXT_LENGTH / 2)
+      .match(METRIC_NAME)
+      ?.at(-1);
+  const metric = getMetric(metricName);
+  const min = Math.min(Number(first), Number(second ?? first));
+  const max = Math.max(Number(first), Number(second ?? first));
+  if (metric === 'abv' && max > MAX_ABV) return undefined;
+
+  // A number without a unit is a limit only where no noun follows it, unlike "under 5 dollars".
+  const endsPhrase = [PHRASE_END, AT_MOST_SUFFIX, AT_LEAST_SUFFIX].some((end) => end.test(after));
+  if (!unit && (!endsPhrase || max < 3 || (!metricName && max > 12))) return undefined;
+
+  const bounds = readBounds(max, before, after);
+  if (second) {
+    if (bounds) return { metric, min: Math.min(min, bounds.min), max: bounds.max };
+    return metricName || /between $/.test(before) ? { metric, min, max } : undefined;
+  }
+  if (bounds) return { metric, ...bounds };
+  if (!metricName || NOT_A_STRENGTH.test(after)) return undefined;
+  return { metric, min: Math.max(0, min - TOLERANCES[metric]), max: max + TOLERANCES[metric] };
+}
+
+function normalizeNumbers(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/double[- ](?:digits?|figures)/g, '9.5% or more')
+    .replace(NUMBER_WORD, (word, _group, index: number, whole: string) => {
+      // "one" and "zero" are far more often a pronoun and a negation than a quantity.
+      const value = NUMBER_WORDS.indexOf(word);
+      return value > 2 || whole.startsWith(' per', index + word.length) ? String(value) : word;
+    })
+    .replace(/(\d)(?:,| point )(\d)(?!\d)/g, '$1.$2')
+    .replace(/(\d)(?: and a half| ?½)/g, '$1.5');
+}
+
+/** Drops the comparison that ends `text`, so that its "no" or "less" applies to nothing else. */
+function removeComparison(text: string): string {
+  const comparison = BELOW.exec(text) ?? ABOVE.exec(text) ?? AT_LEAST.exec(text);
+  return comparison
+    ? text.slice(0, comparison.index).replace(/\b(abv|alcohol|strength|ibus?|bitterness) $/, '')
+    : text;
+}
+
+/** Returns the limits in `text`, such as "4.5% tops", and the text that remains without them. */
+export function extractNumericLimits(text: string): { limits: NumericLimit[]; remainder: string } {
+  const normalized = normalizeNumbers(text);
+  const limits: NumericLimit[] = [];
+  let remainder = '';
+  let offset = 0;
+  for (const quantity of normalized.matchAll(QUANTITY)) {
+    const limit = readLimit(quantity, normalized);
+    if (!limit) continue;
+    limits.push(limit);
+    // The placeholder gives a preceding "don't want" an object.
+    remainder += `${removeComparison(normalized.slice(offset, quantity.index))} number,`;
+    offset = quantity.index + quantity[0].length;
+    const after = normalized.slice(offset, offset + CONTEXT_LENGTH);
+    const suffix =
+      AT_MOST_SUFFIX.exec(after) ?? AT_LEAST_SUFFIX.exec(after) ?? EXCESS_SUFFIX.exec(after);
+    offset += suffix?.[0].length ?? 0;
+  }
+  return { limits, remainder: limits.length > 0 ? remainder + normalized.slice(offset) : text };
+}

@@ -1,0 +1,68 @@
+import { isForeignLanguage, isGibberish } from './language';
+import { matchPhrases } from './lexicon';
+import { readMeal } from './meal';
+import { extractNumericLimits } from './numericLimits';
+import { chooseSenses, isCue } from './senses';
+import { repairWord } from './spelling';
+import { readMentions } from './stances';
+import type { Mention, Reading, Sense, Token } from './types';
+import { splitText } from './words';
+
+/** Beer at or below this ABV is sold as alcohol-free, allowing for the tolerance of "about 0.5%". */
+const ALCOHOL_FREE_MAX_ABV = 1;
+
+function filterByKind<Kind extends Sense['kind']>(mentions: readonly Mention[], kind: Kind) {
+  return mentions.filter((mention): mention is Mention & Mention<Kind> => mention.kind === kind);
+}
+
+function readTokens(text: string): Token[] {
+  const words = splitText(text);
+  if (isForeignLanguage(matchPhrases(words))) return [];
+  const repairedWords = words.map(repairWord);
+  return isGibberish(repairedWords) ? [] : chooseSenses(matchPhrases(repairedWords));
+}
+
+export function readRequest(text: string): Reading {
+  const { limits, remainder } = extractNumericLimits(text);
+  const tokens = readTokens(remainder);
+  const mentions = readMentions(tokens);
+  const affirmed = mentions.filter(({ stance }) => stance !== 'avoided');
+  const styleMentions = filterByKind(mentions, 'styles');
+
+  const intents = new Set(filterByKind(mentions, 'intent').map(({ intent }) => intent));
+  const attainableLimits = limits.filter(
+    ({ metric, max }) => metric !== 'abv' || max > ALCOHOL_FREE_MAX_ABV,
+  );
+  if (attainableLimits.length < limits.length) intents.add('alcoholFree');
+
+  // "A beer, please" is an open request. "A beer for my zorb" has a part that was not understood.
+  const isBareOrder =
+    tokens.some(({ sense }) => isCue(sense, 'beer')) &&
+    tokens.every(({ text: word, sense }) => sense ?? word.length <= 3);
+
+  return {
+    flavors: filterByKind(mentions, 'flavor'),
+    foods: readMeal(filterByKind(affirmed, 'food'), tokens),
+    occasions: filterByKind(affirmed, 'occasion'),
+    drinks: filterByKind(mentions, 'drink'),
+    styles: styleMentions.filter(({ role }) => role !== 'origin'),
+    origins: styleMentions.filter(({ role }) => role === 'origin'),
+    limits: attainableLimits,
+    intents,
+    isUnderstood: mentions.length > 0 || limits.length > 0 || isBareOrder,
+  };
+}
+
+/** Reads the flavors of a journal note. Typos are left alone, since a request carries 20 notes. */
+export function readNote(note: string): Mention<'flavor'>[] {
+  return filterByKind(readMentions(chooseSenses(matchPhrases(splitText(note)))), 'flavor');
+}
+
+/** True when `sentence` names a flavor, food, drink, beer, style, limit or a specific occasion. */
+export function hasKnownTerm(sentence: string): boolean {
+  const { flavors, foods, drinks, styles, limits, occasions } = readRequest(sentence);
+  return (
+    [flavors, foods, drinks, styles, limits].some((found) => found.length > 0) ||
+    occasions.some(({ entry }) => entry.prominence > 1)
+  );
+}

@@ -1,0 +1,77 @@
+import measureEditDistance from 'damerau-levenshtein';
+import stem from 'wink-porter2-stemmer';
+
+import { isEnglishWord } from './dictionary';
+import { LEXICON } from './lexicon';
+
+const MIN_TYPO_LENGTH = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+
+const knownWords = new Set([...LEXICON.keys()].flatMap((phrase) => phrase.split(' ')));
+
+const wordsByInitial = new Map<string, string[]>();
+const wordsBySound = new Map<string, string>();
+const wordsByStem = new Map<string, string>();
+for (const word of knownWords) {
+  const group = wordsByInitial.get(word.charAt(0)) ?? [];
+  group.push(word);
+  wordsByInitial.set(word.charAt(0), group);
+
+  const kind = LEXICON.get(word)?.[0]?.kind;
+  if (kind && !wordsBySound.has(getSoundKey(word))) wordsBySound.set(getSoundKey(word), word);
+  if ((kind === 'flavor' || kind === 'occasion') && !wordsByStem.has(stem(word))) {
+    wordsByStem.set(stem(word), word);
+  }
+}
+
+/** Collapses spellings that sound alike, so that "hefeweisen" and "heffevizen" share a key. */
+function getSoundKey(word: string): string {
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/sch/g, 'sh')
+    .replace(/ck|q|c(?![ehiy])/g, 'k')
+    .replace(/z|c(?=[eiy])/g, 's')
+    .replace(/w/g, 'v')
+    .replace(/ei|ie|ee|ea|ey|y/g, 'i')
+    .replace(/oo|ui/g, 'u')
+    .replace(/(.)\1+/g, '$1');
+}
+
+function countMissingLetters(word: string, other: string): number {
+  let count = 0;
+  for (const letter of word) if (!other.includes(letter)) count++;
+  return count;
+}
+
+function findNearestWord(typo: string): string | undefined {
+  const maxEdits = typo.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  let nearest: { word: string; cost: number } | undefined;
+  for (const word of wordsByInitial.get(typo.charAt(0)) ?? []) {
+    if (word.length < MIN_TYPO_LENGTH || Math.abs(word.length - typo.length) > maxEdits) continue;
+    const changedLetterCount = countMissingLetters(typo, word) + countMissingLetters(word, typo);
+    if (changedLetterCount > 2 * maxEdits) continue;
+    const { steps } = measureEditDistance(typo, word);
+    // Ties go to a word that is a term by itself, then to one made of the same letters.
+    const cost = steps + (LEXICON.has(word) ? 0 : 0.3) + changedLetterCount / 10;
+    if (steps <= maxEdits && cost < (nearest?.cost ?? Infinity)) nearest = { word, cost };
+  }
+  return nearest?.word;
+}
+
+export function isRecognizedWord(word: string): boolean {
+  return knownWords.has(word) || isEnglishWord(word);
+}
+
+/**
+ * Returns the vocabulary word that `word` inflects or misspells, or else `word`. A real English
+ * word is never treated as a typo.
+ */
+export function repairWord(word: string): string {
+  if (knownWords.has(word) || word.length < MIN_TYPO_LENGTH || /[^a-z]/.test(word)) return word;
+  if (isEnglishWord(word)) {
+    return (/(ing|ed|ness|ion)$/.test(word) && wordsByStem.get(stem(word))) || word;
+  }
+  const root = word.replace(/(ish|esque|like|e?y)$/, '');
+  if (root.length >= MIN_TYPO_LENGTH && LEXICON.has(root)) return root;
+  return wordsBySound.get(getSoundKey(word)) ?? findNearestWord(word) ?? word;
+}

@@ -1,0 +1,175 @@
+import type { RequestTopic } from '../scoring/types';
+
+type Phrasings = Record<RequestTopic, readonly string[]>;
+
+/** Usable for any pick. Each topic needs three different opening words, one for each pick. */
+export const REQUEST_PHRASINGS: Phrasings = {
+  dish: [
+    'It’s a tried and trusted partner for the {subject}.',
+    'I’m always happy to see {aStyle} next to the {subject}.',
+    'You won’t go wrong pouring it with the {subject}.',
+  ],
+  dishWeight: [
+    'It’s about the same weight as the {subject}, so neither shouts the other down.',
+    'In intensity it’s a fair match for the {subject}.',
+    'This can sit beside the {subject} without either getting lost.',
+  ],
+  flavor: [
+    'You said {subject}, and {aStyle} delivers.',
+    'For {subject}, this is a safe pair of hands.',
+    'If it’s {subject} you’re after, you’ll find it here.',
+  ],
+  flavorNearby: [
+    'It only leans toward {subject}, but I think it scratches the same itch.',
+    'This is a sideways take on {subject}.',
+    'People who ask me for {subject} often end up happy with this.',
+  ],
+  flavorAbsent: [
+    'There’s no {subject} in it to worry about.',
+    'You won’t run into any {subject} here.',
+    'No {subject}, I promise.',
+  ],
+  flavorRestrained: [
+    'It goes easy on the {subject}, as you asked.',
+    'You won’t get much {subject} from it.',
+    'The {subject} you wanted to dodge stays well in the background.',
+    'There’s little {subject} to get in your way.',
+  ],
+  occasion: [
+    '{subject}, I like something {detail}.',
+    'Something {detail} feels right {subject}.',
+    'It’s {detail}, which is what you want {subject}.',
+    'Being {detail}, it comes into its own {subject}.',
+  ],
+  occasionPick: [
+    '{subject}, I’d happily pour {aStyle}.',
+    'I often suggest this one {subject}.',
+    'It earns its place {subject}.',
+  ],
+  drink: [
+    '{subject} drinkers tend to feel at home with its {detail}.',
+    'The bridge from your {subject} is the {detail}.',
+    'You’ll recognize the {detail} from your {subject}.',
+    'It has some of the {detail} that {subject} fans go for.',
+  ],
+  drinkPick: [
+    '{subject} drinkers often take to this one.',
+    'It’s no copy of your {subject}, but it appeals to the same palate.',
+    'I’d try this on any {subject} fan.',
+  ],
+  orderedStyle: [
+    'You mentioned {subject}, so here’s {aStyle}.',
+    'In the {subject} line, this is well worth a glass.',
+    'If {subject} is the plan, this fits it.',
+  ],
+  nearestStyle: [
+    'I don’t list {subject} on its own, and this is its nearest relative.',
+    'The closest I have to {subject} is {aStyle}.',
+    'For {subject}, this is the shelf I’d point you to.',
+  ],
+  beerStyle: [
+    'If you like {subject}, {style} is the name to look for on a menu.',
+    'On my list, this is home ground for {subject} drinkers.',
+    '{subject} points straight to this style.',
+    'Going by {subject}, you’ll feel at home with {aStyle}.',
+  ],
+  neighbor: [
+    'It’s a short step from {subject}, with an accent of its own.',
+    'Coming from {subject}, you’ll find plenty that’s familiar.',
+    'This lives a door or two down from {subject}.',
+    'Think of it as a cousin of {subject}.',
+  ],
+  comparison: [
+    'It’s {detail} than {subject}, just as you wanted.',
+    'Next to {subject}, you’ll find this {detail}.',
+    '{aStyle} comes out {detail} than {subject}.',
+    'Set it beside {subject} and it’s {detail}.',
+  ],
+  origin: [
+    'It comes from {subject}, as requested.',
+    'This one’s roots are in {subject}.',
+    'For a taste of {subject}, it’s a fine place to start.',
+  ],
+  limit: [
+    'A typical one is about {detail}, which fits, though labels vary.',
+    'Expect around {detail}, in line with what you asked.',
+    'Most sit near {detail}, but check the label to be sure.',
+    'At roughly {detail}, it meets your number.',
+  ],
+  strength: [
+    'A typical one is about {detail}.',
+    'Expect around {detail} alcohol.',
+    'Most come in near {detail}.',
+  ],
+  house: [
+    'Left to choose, I often pour {aStyle}.',
+    'This is a house favorite that rarely comes back unfinished.',
+    'When the choice is mine, this is one I trust.',
+    'Here’s one I’d pour for almost anybody.',
+  ],
+  journalFavorite: [
+    'You’ve given this style {detail} before, so I know I’m on safe ground.',
+    'Your journal already has one at {detail}.',
+    'One of these earned {detail} from you, and another brewery’s take is worth a look.',
+  ],
+  journalNeighbor: [
+    'You gave that {subject} {detail}, and this is a natural next step.',
+    'Your {detail} for the {subject} tell me you’ll get on with it.',
+    'Since the {subject} earned {detail} from you, I’d try its near neighbor.',
+    'It has a lot in common with the {subject} you rated {detail}.',
+  ],
+  journalPraise: [
+    'Your notes speak well of {subject}, and there’s plenty here.',
+    'I noticed {subject} in your notes, so this should be up your street.',
+    'Going by your journal, you enjoy this kind of {subject}.',
+  ],
+  journalComplaint: [
+    'Your notes suggest you’d rather not have much {subject}, and this keeps it low.',
+    'I saw in your journal that {subject} can put you off, so I’ve steered away from it.',
+    'Going by your notes, you’ll be glad it holds back on the {subject}.',
+  ],
+  journalUntried: [
+    'I don’t see it among your recent tastings.',
+    'It would make a change from your latest entries.',
+    'Your recent pages don’t have one yet.',
+  ],
+};
+
+export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
+  dish: [
+    'With the {subject}, {aStyle} is the first thing I’d reach for.',
+    'For the {subject}, I’d start right here.',
+  ],
+  flavor: [
+    'When someone says {subject}, my hand goes to this tap first.',
+    'For {subject}, it’s hard to beat {aStyle}.',
+    'Ask me for {subject} and this is what lands in front of you.',
+  ],
+  occasion: [
+    '{subject}, my first thought is something {detail}.',
+    'I’d start with something {detail} {subject}.',
+  ],
+  drink: ['This is the first glass I hand to {subject} drinkers, because of the {detail}.'],
+  orderedStyle: ['{subject} it is, and this is where I’d start.'],
+};
+
+export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
+  dish: [
+    'Another good way to go with the {subject} is {aStyle}.',
+    'Or take the {subject} in a different direction.',
+    '{aStyle} does right by the {subject} too.',
+  ],
+  flavor: [
+    'Here’s another way to get {subject}.',
+    '{aStyle} comes at {subject} from a different angle.',
+    'This also answers to {subject}.',
+    'Still thinking {subject}, I’d let you taste this one too.',
+  ],
+  occasion: [
+    'Or go {detail} with {aStyle}.',
+    'Another good one {subject} is {aStyle}.',
+    'I’d be just as glad of this {subject}.',
+  ],
+  drink: ['Another way in from your {subject} is through the {detail} here.'],
+  orderedStyle: ['Here’s another side of {subject}.', 'Staying with {subject}, try {aStyle}.'],
+};
