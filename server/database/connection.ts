@@ -13,6 +13,9 @@ export class DatabaseUnavailableError extends Error {
 
 export type Database = ReturnType<typeof openDatabase>;
 
+/** pg also rejects the affected queries, but an 'error' event without a listener ends the process. */
+function ignoreConnectionError() {}
+
 /** Opens a single connection without a query timeout, for migrations and reports. */
 export async function connectClient(databaseUrl: string): Promise<Client> {
   try {
@@ -20,6 +23,7 @@ export async function connectClient(databaseUrl: string): Promise<Client> {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     });
+    client.on('error', ignoreConnectionError);
     await client.connect();
     return client;
   } catch (error) {
@@ -39,8 +43,7 @@ export function openDatabase(databaseUrl: string) {
     statement_timeout: QUERY_TIMEOUT_MS - 1_000,
     query_timeout: QUERY_TIMEOUT_MS,
   });
-  // The pool discards a broken idle connection itself, but an unhandled 'error' ends the process.
-  pool.on('error', () => {});
+  pool.on('error', ignoreConnectionError);
 
   async function runQuery<Row extends QueryResultRow>(query: QueryConfig) {
     try {

@@ -1,22 +1,29 @@
+import type { TrackedEvent } from '@/data/analytics/contract';
 import { NOTE_EVENT_NAME } from '@/data/analytics/eventCatalog';
 import type { Database } from '@/server/database/connection';
+import { createGroupWriter } from '@/server/database/groupCommit';
 
 import type { EventStore } from './types';
 
+type InstallEvents = { installId: string; events: readonly TrackedEvent[] };
+
 const INSERT_EVENTS_SQL = `
   INSERT INTO events (install_id, occurred_at, name, props)
-  SELECT $1, "occurredAt", name, props
-  FROM jsonb_to_recordset($2) AS batch ("occurredAt" timestamptz, name text, props jsonb)`;
+  SELECT "installId", "occurredAt", name, props
+  FROM jsonb_to_recordset($1) AS batch ("installId" uuid, events jsonb),
+       jsonb_to_recordset(batch.events) AS event ("occurredAt" timestamptz, name text, props jsonb)`;
 
 export function createPostgresEventStore(database: Database): EventStore {
+  const writeBatch = createGroupWriter<InstallEvents>(async (batches) => {
+    await database.runQuery({
+      name: 'insert_events',
+      text: INSERT_EVENTS_SQL,
+      values: [JSON.stringify(batches)],
+    });
+  });
+
   return {
-    async insertEvents(installId, events) {
-      await database.runQuery({
-        name: 'insert_events',
-        text: INSERT_EVENTS_SQL,
-        values: [installId, JSON.stringify(events)],
-      });
-    },
+    insertEvents: (installId, events) => writeBatch({ installId, events }),
     deleteEventsBefore: (cutoff) =>
       database.deleteInBatches('events', 'occurred_at < $1', [cutoff]),
     deleteNotesBefore: (cutoff) =>

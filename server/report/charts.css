@@ -58,7 +58,7 @@
   fill: var(--textMuted);
   font-size: 12px;
 }
-.chart g:hover {
+.day:hover {
   opacity: 0.75;
 }
 .returning {
@@ -122,4 +122,13 @@
 .notes blockquote {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
+}
+
+@media (max-width: 560px) {
+  .dates text:nth-child(even) {
+    display: none;
+  }
+  .ring b {
+    font-size: 12px;
+  }
 }

@@ -47,7 +47,7 @@ export function renderActivityChart(
     />`;
   const columns = days.map(({ date, activeCount, newCount }) => {
     const tooltip = `${formatDate(date)}: ${formatCount(activeCount)} active, ${formatCount(newCount)} new`;
-    return html`<g>
+    return html`<g class="day">
       <title>${tooltip}</title>
       ${renderColumn(date, activeCount, 'returning')} ${renderColumn(date, newCount, 'new')}
     </g>`;
@@ -65,7 +65,8 @@ export function renderActivityChart(
   const description = `Active installs per day, with a peak of ${formatCount(maxCount)}`;
   return html`<div class="chart">
       <svg width="100%" height="${PLOT_HEIGHT}" role="img" aria-label="${description}">
-        ${gridLines} ${columns} ${dateLabels}
+        ${gridLines} ${columns}
+        <g class="dates">${dateLabels}</g>
       </svg>
     </div>
     <p class="legend"><i class="returning"></i>Returning <i class="new"></i>New</p>`;

@@ -133,3 +133,12 @@ footer,
   border-radius: 12px;
   text-align: center;
 }
+
+@media (max-width: 560px) {
+  .card {
+    padding: 16px;
+  }
+  .totals .label {
+    letter-spacing: 0.04em;
+  }
+}

@@ -169,3 +169,16 @@ test('arbitrary property values and timestamps never fail a batch', async () => 
   });
   await assertProperty(property, { seed: 1, numRuns: 100 });
 });
+
+test('concurrent batches are each stored once under their own install id', async () => {
+  const { post } = await createTestApp(database.stores);
+  const batches = Array.from({ length: 70 }, (_, index) =>
+    createBatch([createEvent('style_searched', { resultCount: index })]),
+  );
+  await Promise.all(batches.map((batch) => post('/events', batch)));
+  const rows = await database.query("SELECT install_id FROM events ORDER BY props->'resultCount'");
+  assert.deepEqual(
+    rows.map((row) => row.install_id),
+    batches.map(({ installId }) => installId),
+  );
+});
