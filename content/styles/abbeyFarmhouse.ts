@@ -13,7 +13,14 @@ It makes a fine first lesson in Belgian yeast. You get pear, a little orange and
 
 Tripel is the next step up, stronger, drier and more bitter. An American Blonde Ale is much lighter and has none of the spice.`,
     aliases: ['Belgian Blonde Ale', 'Abbey Blond', 'Abbey Ale'],
-    closestTo: ['Belgian Single', 'Patersbier', 'Enkel', 'Belgian Ale'],
+    closestTo: [
+      'Belgian Single',
+      'Patersbier',
+      'Enkel',
+      'Belgian Ale',
+      'Belgian Pale Ale',
+      'Spéciale Belge',
+    ],
     examples: ['Leffe Blonde', 'La Trappe Blond', 'Affligem Blond', 'Grimbergen Blonde'],
     aromaTags: ['honey', 'pear', 'clove', 'fresh bread'],
     flavorTags: ['honey', 'orchard-fruit', 'clove', 'bready', 'sweet'],
@@ -147,7 +154,7 @@ Despite the names, it is no bigger Dubbel: that beer is brown and raisiny. Belgi
 Whatever the label, expect figs, dates, plums and dark caramel, with peppery spice and a warmth like port. Lively bubbles and a good share of brewing sugar keep it from cloying. The most sought-after example, Westvleteren 12, is sold by monks who brew only enough to support their abbey, in bottles that for decades had no label at all.
 
 It ages gracefully for years. Barley Wine is thicker, stiller and more bitter, and Dubbel offers similar flavors when the evening calls for less.`,
-    aliases: ['Quad', 'Belgian Dark Strong Ale', 'Belgian Quadrupel', 'Abt'],
+    aliases: ['Quad', 'Belgian Dark Strong Ale', 'Belgian Quadrupel', 'Abt', 'Quadruple'],
     closestTo: ['Belgian Christmas Ale', 'Bière de Noël', 'Grand Cru'],
     examples: ['Rochefort 10', 'St. Bernardus Abt 12', 'Westvleteren 12', 'Chimay Blue'],
     aromaTags: ['fig', 'raisin', 'caramel', 'plum', 'black pepper'],

@@ -142,7 +142,7 @@ Nut brown describes the color, and no nuts go in, yet the malt really does sugge
 
 Dark Mild is lighter in strength, and English Porter goes a step further into chocolate and roast. American brown ales are bigger all round, with more hops and a darker edge.`,
     aliases: ['Brown Ale', 'Nut Brown Ale', 'British Brown Ale', 'Northern English Brown'],
-    closestTo: ['American Brown Ale', 'London Brown Ale', 'Imperial Brown Ale', 'Dark Ale'],
+    closestTo: ['American Brown Ale', 'London Brown Ale', 'Imperial Brown Ale'],
     examples: ['Newcastle Brown Ale', 'Samuel Smith’s Nut Brown Ale', 'Maxim Double Maxim'],
     aromaTags: ['nuts', 'toffee', 'biscuit', 'cocoa'],
     flavorTags: ['nutty', 'caramel', 'biscuit', 'chocolate', 'toast'],
@@ -185,7 +185,7 @@ It deserves the help. Here are toffee, cocoa, nuts and a hint of plum, in a beer
 
 Think of it as English Brown Ale at a smaller scale, or English Porter with most of the roast smoothed away.`,
     aliases: ['Mild', 'Mild Ale', 'English Mild'],
-    closestTo: ['Pale Mild', 'Ruby Mild', 'Scottish Light', '60 Shilling'],
+    closestTo: ['Pale Mild', 'Ruby Mild', 'Scottish Light', '60 Shilling', 'Dark Ale'],
     examples: ['Moorhouse’s Black Cat', 'Theakston Traditional Mild', 'Brains Dark'],
     aromaTags: ['toffee', 'cocoa', 'nuts', 'plum'],
     flavorTags: ['caramel', 'nutty', 'chocolate', 'toast', 'dark-fruit'],
@@ -287,6 +287,7 @@ It has the heft of Imperial Stout without the roast, and more bitterness than We
       'Rye Wine',
       'Burton Ale',
       'Adambier',
+      'American Strong Ale',
     ],
     examples: [
       'Thomas Hardy’s Ale',

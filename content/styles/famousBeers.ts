@@ -9,9 +9,9 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
     'Bud, Busch, PBR, Miller Genuine Draft, Rolling Rock, Old Milwaukee, Schlitz, Hamm’s, ' +
     'Lone Star, Rainier, Narragansett, Molson Canadian, Labatt Blue, Moosehead, Kokanee',
   'international-pale-lager':
-    'Stella Artois, Carlsberg, Corona, Modelo Especial, Pacífico, Tecate, Sol, Dos Equis, ' +
-    'Sapporo, Kirin Ichiban, Tsingtao, Tiger, Singha, Chang, Kingfisher, Cobra, San Miguel, ' +
-    'Estrella Damm, Estrella Galicia, Mahou, Cruzcampo, Madrí, Super Bock, Sagres, ' +
+    'Asahi, Stella Artois, Carlsberg, Corona, Modelo Especial, Pacífico, Tecate, Sol, ' +
+    'Dos Equis, Sapporo, Kirin Ichiban, Tsingtao, Tiger, Singha, Chang, Kingfisher, Cobra, ' +
+    'San Miguel, Estrella Damm, Estrella Galicia, Mahou, Cruzcampo, Madrí, Super Bock, Sagres, ' +
     'Birra Moretti, Kronenbourg 1664, Amstel, Grolsch, Tuborg, Jupiler, Foster’s, Carling, ' +
     'Tennent’s, Harp, Red Stripe, Efes, Mythos, Tyskie, Żywiec, Baltika, Brahma, Skol, Quilmes, ' +
     'Cusqueña, Castle Lager, Tusker, Bintang, Beerlao, Cass, Victoria Bitter, XXXX Gold, ' +
@@ -29,7 +29,7 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   marzen: 'Spaten Oktoberfest, Samuel Adams Octoberfest',
   'munich-dunkel': 'König Ludwig Dunkel, Warsteiner Dunkel',
   schwarzbier: 'Xingu, New Belgium 1554, Asahi Black',
-  rauchbier: 'Schlenkerla Märzen, Schlenkerla Urbock',
+  rauchbier: 'Schlenkerla Märzen',
   doppelbock:
     'Andechser Doppelbock, Augustiner Maximator, Tröegs Troegenator, Weltenburger Asam Bock',
   hefeweizen:
@@ -45,11 +45,11 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
     'SweetWater 420, Little Creatures Pale Ale, BrewDog Dead Pony Club, 3 Floyds Alpha King',
   kolsch: 'Sion Kölsch, Päffgen Kölsch, Sünner Kölsch, Mühlen Kölsch',
   'english-bitter':
-    'Sharp’s Doom Bar, Bass, Boddingtons, Old Speckled Hen, John Smith’s, Tetley’s, ' +
+    'Fuller’s, Sharp’s Doom Bar, Bass, Boddingtons, Old Speckled Hen, John Smith’s, Tetley’s, ' +
     'Marston’s Pedigree, Adnams Southwold, Shepherd Neame Spitfire, Bombardier, ' +
     'St Austell Tribute, Black Sheep, Greene King Abbot Ale',
   'american-ipa':
-    'Dogfish Head 60 Minute IPA, Ballast Point Sculpin, Cigar City Jai Alai, ' +
+    'BrewDog, Stone, Dogfish Head 60 Minute IPA, Ballast Point Sculpin, Cigar City Jai Alai, ' +
     'Sierra Nevada Torpedo, Sierra Nevada Celebration, Russian River Blind Pig, ' +
     'Founders Centennial IPA, Goose Island IPA, Bear Republic Racer 5, ' +
     'Firestone Walker Union Jack, Deschutes Fresh Squeezed, New Belgium Voodoo Ranger, ' +
@@ -86,11 +86,11 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
     'Chimay Première, Chimay Rouge, Rochefort 6, Leffe Brune, Grimbergen Dubbel, ' +
     'Maredsous Brune, Ommegang Abbey Ale, Corsendonk Pater',
   tripel:
-    'Chimay Cinq Cents, Chimay Blanche, Victory Golden Monkey, Straffe Hendrik, ' +
+    'Westmalle, Chimay Cinq Cents, Chimay Blanche, Victory Golden Monkey, Straffe Hendrik, ' +
     'Allagash Curieux, Unibroue La Fin du Monde',
   quadrupel:
-    'Rochefort 8, Chimay Grande Réserve, Chimay Bleue, Westy 12, La Trappe Quadrupel, ' +
-    'Gulden Draak, Gouden Carolus, Delirium Nocturnum, Kasteel Donker, ' +
+    'Rochefort, St. Bernardus, Rochefort 8, Chimay Grande Réserve, Chimay Bleue, Westy 12, ' +
+    'La Trappe Quadrupel, Gulden Draak, Gouden Carolus, Delirium Nocturnum, Kasteel Donker, ' +
     'Ommegang Three Philosophers, Struise Pannepot, Unibroue Trois Pistoles',
   saison: 'Fantôme, Brooklyn Sorachi Ace, Hill Farmstead Arthur',
   'biere-de-garde': 'Trois Monts, Castelain, Gavroche',
@@ -139,7 +139,7 @@ export const CLOSEST_FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   'irish-stout': 'Guinness Foreign Extra Stout, Coopers Best Extra Stout',
   'milk-stout': 'Dragon Stout, Lion Stout',
   'belgian-blond': 'Westmalle Extra, Chimay Dorée, Taras Boulba',
-  tripel: 'Duvel, Delirium Tremens, La Chouffe, Piraat, Kwak, North Coast PranQster',
+  tripel: 'Duvel, Delirium, Delirium Tremens, La Chouffe, Piraat, Kwak, North Coast PranQster',
   saison: 'Orval, Goose Island Sofie',
   gose: 'Dogfish Head SeaQuench',
   'fruit-lambic':

@@ -24,6 +24,7 @@ Clear, dry examples are often labeled West Coast. Hazy IPA trades their bite for
       'India Pale Lager',
       'IPL',
       'Fresh Hop Ale',
+      'Brown IPA',
     ],
     examples: ['Bell’s Two Hearted', 'Lagunitas IPA', 'Stone IPA', 'BrewDog Punk IPA'],
     aromaTags: ['grapefruit', 'pine', 'resin', 'mango'],
@@ -129,14 +130,7 @@ Double is a figure of speech, and imperial means the same thing. Expect sticky r
 
 That dryness is the line between this and Barley Wine, which is as strong or stronger but thick with malt. Barley Wine also improves in a cellar, whereas this should be opened promptly and poured small.`,
     aliases: ['Imperial IPA', 'DIPA', 'IIPA'],
-    closestTo: [
-      'Triple IPA',
-      'TIPA',
-      'Hazy Double IPA',
-      'American Strong Ale',
-      'Quadruple IPA',
-      'Imperial Pale Ale',
-    ],
+    closestTo: ['Triple IPA', 'TIPA', 'Hazy Double IPA', 'Quadruple IPA', 'Imperial Pale Ale'],
     examples: ['Russian River Pliny the Elder', 'Dogfish Head 90 Minute IPA', 'Bell’s Hopslam'],
     aromaTags: ['resin', 'grapefruit', 'pine', 'mango'],
     flavorTags: ['pine', 'citrus', 'bitter', 'tropical', 'warming'],
@@ -222,7 +216,7 @@ The trick is to get the color without much char. Brewers use dehusked dark malt 
 
 Ask which flavor arrives first. If it is roast, with a fuller body behind it, you have a hoppy American Porter. If your nose says IPA and your eyes disagree, it is this.`,
     aliases: ['Cascadian Dark Ale', 'CDA', 'American Black Ale', 'India Black Ale', 'Dark IPA'],
-    closestTo: ['Imperial Black IPA', 'Brown IPA'],
+    closestTo: ['Imperial Black IPA'],
     examples: [
       'Firestone Walker Wookey Jack',
       'Stone Sublimely Self-Righteous',
@@ -268,7 +262,7 @@ Ask which flavor arrives first. If it is roast, with a fuller body behind it, yo
 Burton’s mineral-rich water gave the beer a clean, dry bitterness. Taxes and two world wars then wore it down to a shadow, until brewers revived the old strength late in the twentieth century.
 
 English hops speak of flowers, damp earth and marmalade, and the biscuity malt gets a real say. American IPA is brighter and more pungent, while English Bitter is the smaller everyday relation.`,
-    aliases: ['British IPA', 'English India Pale Ale', 'Burton IPA'],
+    aliases: ['British IPA', 'English India Pale Ale', 'Burton IPA', 'India Ale'],
     closestTo: [],
     examples: ['Samuel Smith’s India Ale', 'Fuller’s Bengal Lancer', 'Worthington’s White Shield'],
     aromaTags: ['flowers', 'marmalade', 'earth', 'biscuit'],

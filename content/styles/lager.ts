@@ -62,13 +62,7 @@ An International Pale Lager has a little more bitterness, and a Munich Helles ta
 Expect light grain, a hint of grassy hops and a clean, quick finish. Some are made from barley alone, while others use rice or corn for extra dryness. The skunky note that many people link with imported beer is not an ingredient: it forms when light passes through green or clear glass and reacts with the hops. Try the same brand from a can and it is gone.
 
 It sits between two neighbors, a shade firmer than American Lager and clearly less bitter and fragrant than German Pils.`,
-    aliases: [
-      'Euro Pale Lager',
-      'Euro Lager',
-      'Pale Lager',
-      'Premium Lager',
-      'International Pilsner',
-    ],
+    aliases: ['Euro Pale Lager', 'Euro Lager', 'Pale Lager', 'International Pilsner'],
     closestTo: ['Mexican Lager', 'Japanese Rice Lager', 'Dry Lager', 'Strong Lager', 'Happoshu'],
     examples: ['Heineken', 'Corona Extra', 'Asahi Super Dry', 'Peroni Nastro Azzurro'],
     aromaTags: ['cracker', 'cut grass', 'sweet corn'],

@@ -6,7 +6,9 @@ import type { StyleId } from '../styleIds';
  * of them. Spaces inside a spelling are not significant. Origin terms come from `ORIGIN_SYNONYMS`.
  */
 export const SPELLINGS_BY_TERMS: Record<string, string> = {
-  ale: 'ales',
+  ale: 'ales, ale or lager, lager or ale',
+  usa: 'North American',
+  belgium: 'Belge, Belgo, Belgisch, belga',
   beer: 'bier, bière, birra, cerveza, cerveja, pivo, piwo, olut',
   lager: 'lagerbier, lageröl',
 
@@ -19,10 +21,10 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   black: 'noire, nera, negra, preta, zwart, czarne',
   smoked: 'smoke, smoky, smokey, fumée, ahumada, affumicata',
   strong: 'forte, sterk, stark, mocne, fuerte, high gravity, super strength',
-  imperial: 'double, imp, impy, dbl, doppel, doble, doppio, impériale, imperialny',
+  imperial: 'double, imp, dbl, doppel, doble, doppio, impériale, imperialny',
   light: 'lite, leicht, leichte, leichtes, low cal, low calorie, low carb, lo cal',
   session: 'sessionable, mid strength',
-  hazy: 'haze, juicy, New England, NE, Northeast, Northeastern, East Coast, Vermont',
+  hazy: 'haze, juicy, juice, New England, NE, Northeast, Northeastern, East Coast, Vermont',
   westcoast: 'West Coast, WC',
   newzealand: 'New Zealand, NZ',
   australian: 'Australia, Aussie, Australasian',
@@ -41,7 +43,7 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   oatmeal: 'oat, oats, avena',
   milk: 'lactose, latte',
   coffee: 'espresso, café, mocha, java',
-  chocolate: 'choc, choco, cacao',
+  chocolate: 'choc, choco, cacao, double chocolate, triple chocolate, white chocolate',
   spiced: 'spice, herbed, herb',
   christmas: 'Xmas, holiday, jul, juleøl, Navidad',
   noel: 'kerst, kerstbier',
@@ -51,10 +53,10 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   'table beer': 'tafelbier, bière de table, small beer',
   shilling: 'bob',
 
-  pilsner: 'pils, pilsener, pilsen, Plzeň, plzeňské, plzeňský',
+  pilsner: 'pils, pilsener, pilsen',
   helles: 'hell, heller, Urhell',
   'dunkel dark': 'dunkel, dunkles, dunkler, dunkle',
-  schwarzbier: 'schwarz, schwarzes',
+  schwarzbier: 'schwarz, schwarzes, black beer, cerveza negra',
   marzen: 'Märzenbier',
   oktoberfest: 'Oktoberfestbier, Octoberfest, Oktober, Ofest',
   festbier: 'fest, fest beer',
@@ -64,6 +66,7 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   bock: 'bok, bockbier, bokbier, koźlak',
   maibock: 'lentebok, lentebock, meibok',
   eisbock: 'ice bock, ijsbok, freeze distilled',
+  'czechia pilsner': 'bo pils, Plzeň, plzeňské, plzeňský',
   'czechia lager': 'ležák, dvanáctka, jedenáctka',
   'czechia pale lager': 'světlý, světlé',
   'czechia amber lager': 'polotmavý, polotmavé, jantar, řezané',
@@ -87,6 +90,7 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   'hazy imperial ipa': 'NEDIPA, DNEIPA, NEIIPA',
   'hazy pale ale': 'NEPA, NEAPA',
   'westcoast ipa': 'WCIPA',
+  'black ipa': 'BIPA',
   'usa ipa': 'AIPA',
   'ipa lager': 'IPL',
   'usa pale ale': 'APA',
@@ -95,6 +99,7 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   'india session ale': 'ISA',
   'cascadian dark ale': 'CDA, Cascadian',
   'russian imperial stout': 'RIS',
+  'imperial stout': 'impy',
   'foreign extra stout': 'FES',
   'belgium dark strong ale': 'BDSA, BSDA',
   'belgium blonde strong ale': 'BGSA, BSGA',
@@ -126,30 +131,28 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
 
 /** Descriptions that are too loose to display as aliases, by the style that they default to. */
 export const GENERIC_NAMES: Partial<Record<StyleId, string>> = {
-  'american-lager': 'Light Beer, American Premium Lager, Ice Lager, Corn Lager',
+  'american-lager': 'Light Beer, Ice Lager, Corn Lager',
   'international-pale-lager': 'Lager, International Lager, Rice Beer',
   'czech-pilsner': 'Výčepní',
   'munich-helles': 'German Lager, Munich Lager, Export Lager, Dortmunder, Export Beer, Vollbier',
   'vienna-lager': 'Mexican Dark Lager',
-  schwarzbier: 'Black Beer, Dark Pilsner',
+  schwarzbier: 'Dark Pilsner',
   rauchbier: 'Smoked Helles, Smoked Bock, Smoked Doppelbock, Smoked Weizen, Smoked Wheat',
   doppelbock: 'Strong Dark Lager',
-  dunkelweizen: 'Dark German Wheat, Dark American Wheat, Amber Weizen, Weizen Eisbock, German Rye',
-  'american-pale-ale': 'Hoppy Ale, Strong Pale Ale',
+  dunkelweizen: 'Dark German Wheat, Dark American Wheat, Amber Weizen, Weizen Eisbock',
+  'american-pale-ale': 'Strong Pale Ale',
   kolsch: 'German Ale',
-  'english-bitter': 'English Ale, English Amber Ale, Pub Ale, Belgian Amber Ale',
-  'american-ipa': 'West Coast Ale',
+  'english-bitter': 'English Ale, English Amber Ale, Pub Ale',
+  'american-ipa': 'West Coast Ale, Hoppy Ale',
   'hazy-ipa': 'Hazy Ale, Milkshake Ale, DDH Ale',
   'session-ipa': 'Session Ale, Small IPA',
   'black-ipa': 'Black Ale, India Dark Ale',
-  'english-ipa': 'India Ale',
-  'american-amber-ale': 'Common Beer, Steam Lager, Hoppy Red Ale, Amber Red Ale',
-  'dark-mild': 'English Dark Ale',
+  'american-amber-ale': 'Common Beer, Steam Lager, Hoppy Red Ale, Pumpkin Beer, Spiced Beer',
   'wee-heavy': 'Strong Scottish Ale',
-  'barley-wine': 'Winter Ale, Vintage Ale, English Strong Ale',
+  'barley-wine': 'Winter Beer, Christmas Beer, Vintage Ale, English Strong Ale',
   'baltic-porter': 'Baltic Beer, Strong Porter',
   'imperial-stout': 'Russian Stout, Russian Imperial, Strong Stout',
-  'belgian-blond': 'Abbey Single',
+  'belgian-blond': 'Abbey Single, Belgian Amber Ale',
   dubbel: 'Abbey Brown, Abbey Dark',
   tripel: 'Strong Golden Ale',
   quadrupel: 'Strong Dark Ale, Belgian Strong Brown Ale',
@@ -160,18 +163,23 @@ export const GENERIC_NAMES: Partial<Record<StyleId, string>> = {
   'flanders-red': 'Flanders Ale, Belgian Red Ale',
 };
 
+/** Spellings that name the style of any compound that ends in them: "Weihnachtsbock". */
+export const COMPOUND_HEADS =
+  'bock, bok, pils, weizen, weisse, weissbier, dunkel, helles, marzen, kolsch, stout, tripel, lambic';
+
 /** Drinks that are not beer, whatever else the name says. */
 export const NON_BEER_DRINKS =
   'cider, cidre, sidra, cyder, Apfelwein, applewine, scrumpy, perry, poiré, mead, melomel, ' +
   'metheglin, cyser, pyment, hydromel, braggot, bochet, seltzer, kombucha, makgeolli, kvass, ' +
-  'chicha, tepache, pulque, alcopop, malt beverage, hard tea, hard lemonade, hard soda';
+  'chicha, tepache, pulque, alcopop, malt beverage, hard tea, hard lemonade, hard soda, ' +
+  'spirits, liqueur, schnapps, cask whisky, cask whiskey, cask finish';
 
 /** Drinks that are not beer but also flavor one, as in "Bourbon Stout". */
 export const FLAVORING_DRINKS =
   'wine, vin, vino, Wein, champagne, prosecco, cava, port, sherry, vermouth, riesling, ' +
   'chardonnay, pinot, merlot, cabernet, sauvignon, shiraz, rioja, bordeaux, sangria, sake, ' +
-  'soju, shochu, spirit, liquor, liqueur, whisky, whiskey, bourbon, scotch, rye, single malt, ' +
-  'gin, rum, vodka, tequila, mezcal, brandy, cognac, pisco, amaretto, amaro, schnapps, ' +
+  'soju, shochu, spirit, liquor, whisky, whiskey, bourbon, scotch, rye, single malt, ' +
+  'gin, rum, vodka, tequila, mezcal, brandy, cognac, pisco, amaretto, amaro, crème, ' +
   'triple sec, cocktail, margarita, cooler, soda, cola, lemonade, tea, water, root beer, ' +
   'ginger beer, ginger ale, birch beer';
 
@@ -179,5 +187,5 @@ export const FLAVORING_DRINKS =
 export const STOP_WORDS =
   'a, an, and, or, of, the, with, from, in, on, de, du, des, la, le, style, styled, type, other, ' +
   'traditional, classic, contemporary, historical, specialty, craft, brewing, brewery, brewed, ' +
-  'company, co, bottle, can, pint, ABV, IBU, alc, vol, alcohol, flavor, flavour, flavored, ' +
+  'premium, seasonal, company, co, bottle, can, pint, ABV, IBU, alc, vol, alcohol, flavor, flavour, flavored, ' +
   'flavoured, aroma, note, taste, like, something, very';

@@ -118,7 +118,7 @@ Kölsch was the city’s reply to pale lager. Its brewers kept their ale yeast b
 
 It is softer than German Pils and less malty than Munich Helles. Just never ask for one in Düsseldorf, the home of its copper rival, Altbier.`,
     aliases: ['Cologne Ale', 'Kölner'],
-    closestTo: ['Lagered Ale', 'Wiess'],
+    closestTo: ['Lagered Ale'],
     examples: ['Früh Kölsch', 'Reissdorf Kölsch', 'Gaffel Kölsch'],
     aromaTags: ['cracker', 'pear', 'flowers', 'fresh bread'],
     flavorTags: ['crisp', 'bready', 'orchard-fruit', 'floral', 'dry'],
@@ -168,13 +168,7 @@ The ladder runs from ordinary through best to strong, often labeled ESB. English
       'Cask Ale',
       'Real Ale',
     ],
-    closestTo: [
-      'ESB',
-      'Extra Special Bitter',
-      'Strong Bitter',
-      'Belgian Pale Ale',
-      'Spéciale Belge',
-    ],
+    closestTo: ['ESB', 'Extra Special Bitter', 'Strong Bitter'],
     examples: ['Fuller’s London Pride', 'Timothy Taylor’s Landlord', 'Harvey’s Sussex Best'],
     aromaTags: ['biscuit', 'toffee', 'earth', 'marmalade'],
     flavorTags: ['biscuit', 'earthy', 'caramel', 'bitter', 'floral'],

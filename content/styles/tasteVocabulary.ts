@@ -2,17 +2,18 @@ import type { FlavorTag } from '../flavors';
 
 /** Comma-separated words that search resolves to a flavor tag, besides the tag's own name. */
 export const FLAVOR_SYNONYMS: Record<FlavorTag, string> = {
-  citrus: 'citrusy, citric, zesty, lemony, lime, orange, tangerine',
-  tropical: 'pineapple, guava, papaya, lychee, melon',
+  citrus:
+    'citrusy, citric, zesty, lemony, lime, orange, tangerine, Citra, Cascade, Centennial, Amarillo',
+  tropical: 'pineapple, guava, papaya, lychee, melon, Mosaic, Galaxy',
   'stone-fruit': 'apricot, nectarine, peachy',
   'orchard-fruit': 'apple, pear',
   banana: 'bubblegum',
   'red-berry': 'berries, strawberry, cherries, raspberries, cranberry',
   'dark-fruit': 'dried fruit, prune, date, figgy, raisiny',
-  pine: 'piney, piny, resinous, resiny, dank, spruce',
+  pine: 'piney, piny, resinous, resiny, dank, spruce, Simcoe, Chinook',
   floral: 'flowery, perfumed',
-  herbal: 'herby, grassy, Saaz, noble',
-  earthy: 'rustic',
+  herbal: 'herby, grassy, Saaz, noble, Hallertau',
+  earthy: 'rustic, Fuggle, Goldings',
   bready: 'bread, doughy, grainy',
   biscuit: 'biscuity, cookie',
   honey: 'honeyed',

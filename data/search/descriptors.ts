@@ -72,5 +72,6 @@ export const DESCRIPTORS: readonly Descriptor[] = [
     words: 'cloudy, hazy, unfiltered',
     getDegree: (style) => (style.familyId === 'wheat' || style.id === 'hazy-ipa' ? 1 : -1),
   },
+  { words: 'beer', getDegree: () => 0 },
   { words: 'ale', getDegree: (style) => (style.familyId === 'lager' ? -1 : 0) },
 ];

@@ -1,6 +1,11 @@
 import { isImpliedTerm, type Token } from './lexicon';
 import type { SearchEntry } from './searchEntries';
-import { findDocuments, getSearchLexicon, type PhraseDocument } from './searchIndex';
+import {
+  findDocuments,
+  getSearchLexicon,
+  type DocumentResult,
+  type PhraseDocument,
+} from './searchIndex';
 
 /** A search entry that matches one or more tokens of a query. */
 export type Hit = {
@@ -20,7 +25,7 @@ const KNOWN_WORD_PREFIX_QUALITY = 0.03;
 
 function matchDocuments(tokens: readonly Token[]): Map<PhraseDocument, DocumentMatch> {
   const matches = new Map<PhraseDocument, DocumentMatch>();
-  const addMatches = (token: Token, quality: number, results: ReturnType<typeof findDocuments>) => {
+  const addMatches = (token: Token, quality: number, results: readonly DocumentResult[]) => {
     for (const { document, matchedValues } of results) {
       const match: DocumentMatch = matches.get(document) ?? {
         qualityByToken: new Map(),

@@ -1,6 +1,7 @@
 import { ORIGIN_SYNONYMS, ORIGINS } from '@/content/origins';
 import { STYLES } from '@/content/styles';
 import {
+  COMPOUND_HEADS,
   FLAVORING_DRINKS,
   GENERIC_NAMES,
   NON_BEER_DRINKS,
@@ -23,6 +24,7 @@ export type Token = {
 const MAX_WORDS_PER_SPELLING = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MAX_COMPOUND_PART_LENGTH = 16;
+const COMPOUND_HEAD = new RegExp(`(?:${splitList(COMPOUND_HEADS).join('|')})$`);
 const MEASUREMENT_OR_SYMBOL =
   /\b\d{1,4}(?:[.,]\d{1,3})?\s?(?:%|°|(?:ml|cl|l|oz|ibu|abv)\b)|\b\d{1,2}[.,]\d{1,2}\b|[+|=~<>$®™°\p{Extended_Pictographic}]/giu;
 
@@ -115,6 +117,11 @@ export function tokenizeWords(words: readonly string[], lexicon: Lexicon): Token
     tokens.push(...(longestToken ? [longestToken] : tokenizeUnlistedWord(word, lexicon)));
   });
   return tokens.filter((token) => lexicon.get(token.spelling)?.length !== 0);
+}
+
+/** Returns the style word that `word` ends in, such as "bok" for "herfstbok". */
+export function findCompoundHead(word: string): string | undefined {
+  return COMPOUND_HEAD.exec(word)?.[0];
 }
 
 export function getUniqueTerms(tokens: readonly Token[]): string[] {

@@ -23,9 +23,5 @@ const getStylesByBeerSpelling = createLazyGetter(
  */
 export function matchStyleName(text: string): Style | undefined {
   const words = splitLabelWords(text);
-  const famousBeerStyle = getStylesByBeerSpelling().get(words.join(''));
-  if (famousBeerStyle) return famousBeerStyle;
-
-  const parsedName = parseStyleName(words);
-  return parsedName.kind === 'style' ? parsedName.pattern.style : undefined;
+  return getStylesByBeerSpelling().get(words.join('')) ?? parseStyleName(words).pattern?.style;
 }

@@ -30,14 +30,20 @@ export type NamePattern = {
 const ORIGIN_WEIGHT = 1;
 const MODIFIER_WEIGHT = 2;
 /** The weight of a term that is a whole style name by itself, such as "saison". */
-export const NOUN_WEIGHT = 30;
+const NOUN_WEIGHT = 30;
+/** Lighter patterns, such as "sour" and "bitter", also describe drinks other than beer. */
+export const MIN_BEER_ONLY_WEIGHT = 20;
 
 /** Exceptions to the default weights, which decide between the styles of a mixed name. */
 const TERM_WEIGHTS: Record<string, number> = {
+  // A modifier that yields to others: a "Euro Dark Lager" is a dark lager.
+  euro: 1,
   // Modifiers that outrank others: an "Imperial Rye IPA" is a Double IPA.
   black: 3,
   smoked: 3,
   farmhouse: 3,
+  coupage: 4,
+  mars: 4,
   hazy: 4,
   session: 5,
   imperial: 5,
@@ -50,7 +56,7 @@ const TERM_WEIGHTS: Record<string, number> = {
   sour: 16,
   // Nouns that also qualify another noun: "Heller Bock", "Keller Pils", "Kriek Lambic".
   bitter: 18,
-  mild: 20,
+  mild: 18,
   dunkel: 22,
   helles: 22,
   bruin: 20,
@@ -113,7 +119,7 @@ function createPatterns(): NamePattern[] {
     .map((name, rank) => ({ ...name, rank }));
 }
 
-/** Returns every pattern, keyed by its first term. */
+/** Returns every pattern, keyed by its first term, in order of rank. */
 export const getPatternsByTerm = createLazyGetter(() => {
   const patternsByTerm = new Map<string | undefined, readonly NamePattern[]>();
   for (const pattern of createPatterns()) {

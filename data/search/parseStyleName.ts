@@ -1,6 +1,7 @@
 import { FLAVORING_DRINKS, NON_BEER_DRINKS } from '@/content/styles/nameVocabulary';
 import { createLazyGetter } from './createLazyGetter';
 import {
+  findCompoundHead,
   getSpelling,
   getStyleLexicon,
   isImpliedTerm,
@@ -8,28 +9,39 @@ import {
   tokenizeWords,
   type Token,
 } from './lexicon';
-import { getPatternsByTerm, NOUN_WEIGHT, type NamePattern } from './namePatterns';
+import { getPatternsByTerm, MIN_BEER_ONLY_WEIGHT, type NamePattern } from './namePatterns';
 
-type ParsedStyleName =
-  { kind: 'style'; pattern: NamePattern } | { kind: 'otherDrink' } | { kind: 'unknown' };
+type ParsedStyleName = { pattern: NamePattern | undefined; isOtherDrink: boolean };
 
 const MAX_NAME_WORDS = 40;
 
 /** These apply across unknown words ("Imperial Maple Stout"); a color doesn't ("Black Dog IPA"). */
-const LONG_RANGE_TERMS = new Set(['imperial', 'session', 'hazy', 'baltic', 'milk', 'oatmeal']);
+const LONG_RANGE_TERMS = new Set(
+  splitList('imperial, session, hazy, baltic, milk, oatmeal, fruit, lager, ipa, porter, stout'),
+);
 
 /** Everyday words that name a style at the end of a name: "Harbor Bitter", not "Bitter End". */
 const FINAL_WORD_SPELLINGS = new Set(
-  splitList('alt, amber, bitter, blond, blonde, brown, fest, hazy, hell, mild, pale, red, triple'),
+  splitList(
+    'alt, amber, bitter, blond, blonde, brown, fest, hazy, hell, mild, pale, red, triple, wit',
+  ),
 );
 
 /** Terms that name a style anywhere in a name, even with no "ale" or "beer" beside them. */
-const STANDALONE_TERMS = new Set(['sour', 'wheat', 'farmhouse', 'brett']);
+const STANDALONE_TERMS = new Set(['sour', 'wheat', 'farmhouse', 'brett', 'pumpkin']);
 
 const getDrinkSpellings = createLazyGetter(() => ({
   nonBeer: new Set(splitList(NON_BEER_DRINKS).map(getSpelling)),
   flavoring: new Set(splitList(FLAVORING_DRINKS).map(getSpelling)),
 }));
+
+function tokenizeName(words: readonly string[]): Token[] {
+  const lexicon = getStyleLexicon();
+  return tokenizeWords(words, lexicon).map((token) => {
+    const head = token.terms.length === 0 && findCompoundHead(token.spelling);
+    return head ? { spelling: head, terms: lexicon.get(head) ?? [] } : token;
+  });
+}
 
 /** Splits `tokens` at unknown words and returns the terms that apply to each segment. */
 function getSegmentTerms(tokens: readonly Token[]): Set<string>[] {
@@ -70,34 +82,36 @@ function matchesPattern(
 }
 
 function findBestPattern(tokens: readonly Token[]): NamePattern | undefined {
+  const patternsByTerm = getPatternsByTerm();
   let bestPattern: NamePattern | undefined;
   for (const segment of getSegmentTerms(tokens)) {
     for (const term of segment) {
-      for (const pattern of getPatternsByTerm().get(term) ?? []) {
-        const isBetter = !bestPattern || pattern.rank < bestPattern.rank;
-        if (isBetter && matchesPattern(pattern, segment, tokens)) bestPattern = pattern;
+      for (const pattern of patternsByTerm.get(term) ?? []) {
+        if (bestPattern && bestPattern.rank <= pattern.rank) break;
+        if (matchesPattern(pattern, segment, tokens)) bestPattern = pattern;
       }
     }
   }
   return bestPattern;
 }
 
-function isOtherDrink(tokens: readonly Token[], pattern: NamePattern | undefined): boolean {
+function namesOtherDrink(tokens: readonly Token[], pattern: NamePattern | undefined): boolean {
   const { nonBeer, flavoring } = getDrinkSpellings();
   const isClearlyBeer =
-    (pattern?.weight ?? 0) >= NOUN_WEIGHT ||
+    (pattern?.weight ?? 0) >= MIN_BEER_ONLY_WEIGHT ||
     tokens.some(({ terms }) => terms.some((term) => isImpliedTerm(term) || term === 'lager'));
 
   return tokens.some(({ spelling }, index) => {
-    if (tokens[index + 1]?.terms.includes('barrel')) return false;
-    return nonBeer.has(spelling) || (flavoring.has(spelling) && !isClearlyBeer);
+    const describesBarrel = tokens[index + 1]?.terms.includes('barrel') ?? false;
+    if (nonBeer.has(spelling)) return !(describesBarrel && isClearlyBeer);
+    return flavoring.has(spelling) && !describesBarrel && !isClearlyBeer;
   });
 }
 
 /** Finds the most specific style name among `words`, which come from `splitLabelWords`. */
 export function parseStyleName(words: readonly string[]): ParsedStyleName {
-  const tokens = tokenizeWords(words.slice(0, MAX_NAME_WORDS), getStyleLexicon());
+  const tokens = tokenizeName(words.slice(0, MAX_NAME_WORDS));
   const pattern = findBestPattern(tokens);
-  if (isOtherDrink(tokens, pattern)) return { kind: 'otherDrink' };
-  return pattern ? { kind: 'style', pattern } : { kind: 'unknown' };
+  const isOtherDrink = namesOtherDrink(tokens, pattern);
+  return { pattern: isOtherDrink ? undefined : pattern, isOtherDrink };
 }

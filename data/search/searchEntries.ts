@@ -2,6 +2,7 @@ import { FAMILIES_BY_ID } from '@/content/families';
 import { FLAVOR_NAMES } from '@/content/flavors';
 import { ORIGIN_SYNONYMS } from '@/content/origins';
 import { CLOSEST_FAMOUS_BEERS, FAMOUS_BEERS } from '@/content/styles/famousBeers';
+import { HOME_TOWNS } from '@/content/styles/homeTowns';
 import { FLAVOR_SYNONYMS } from '@/content/styles/tasteVocabulary';
 import type { Style } from '@/content/types';
 import { DESCRIPTORS } from './descriptors';
@@ -27,7 +28,7 @@ export type SearchEntry = {
 const FIELD_WEIGHTS: Record<MatchReason['field'], number> = {
   name: 40,
   alias: 18,
-  closest: 12,
+  closest: 10,
   example: 12,
   family: 4,
   origin: 4,
@@ -64,6 +65,9 @@ export function createSearchEntries(style: Style): SearchEntry[] {
 
   const { originCountry, familyId } = style;
   addEntries('attribute', { field: 'origin', text: originCountry }, ORIGIN_SYNONYMS[originCountry]);
+  for (const text of splitList(HOME_TOWNS[style.id])) {
+    addEntries('attribute', { field: 'origin', text });
+  }
   addEntries('attribute', { field: 'family', text: FAMILIES_BY_ID[familyId].name });
   style.flavorTags.forEach((tag, index) => {
     const reason: MatchReason = { field: 'flavor', text: FLAVOR_NAMES[tag] };

@@ -19,6 +19,8 @@ export type PhraseDocument = {
   entries: readonly SearchEntry[];
 };
 
+export type DocumentResult = { document: PhraseDocument; matchedValues: string[] };
+
 function groupEntriesByPhrase(): Map<string, SearchEntry[]> {
   const entriesByPhrase = new Map<string, SearchEntry[]>();
   for (const entry of STYLES.flatMap(createSearchEntries)) {
@@ -69,7 +71,7 @@ export function findDocuments(
   field: 'spellings' | 'terms',
   values: readonly string[],
   options?: Pick<SearchOptions, 'prefix' | 'fuzzy'>,
-): { document: PhraseDocument; matchedValues: string[] }[] {
+): DocumentResult[] {
   const { documents, miniSearch } = getSearchIndex();
   return miniSearch
     .search(values.join(' '), { ...options, fields: [field], combineWith: 'AND' })

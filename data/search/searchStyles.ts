@@ -80,9 +80,10 @@ function selectPartialMatches(
   candidates: readonly Candidate[],
   tokens: readonly Token[],
 ): Candidate[] {
+  const knownTokens = tokens.filter((token) => token.terms.length > 0);
   const plausibleCandidates = candidates.filter(
     ({ hits }) =>
-      countMatchedTokens(hits, tokens) >= tokens.length / 2 ||
+      countMatchedTokens(hits, knownTokens) >= tokens.length / 2 ||
       hits.some(
         ({ entry, completeness, qualityByToken }) =>
           entry.kind === 'beerName' && (completeness === 1 || qualityByToken.size > 1),
