@@ -10,12 +10,18 @@ import { SvgImage } from './SvgImage';
 
 type StyleThumbnailProps = { beerStyle: Style | undefined; width: number; height: number };
 
-const TINT_RATIOS = { light: 0.42, dark: 0.22 };
+const TINT_RATIOS = { light: 0.3, dark: 0.22 };
 
 export function StyleThumbnail({ beerStyle, width, height }: StyleThumbnailProps) {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors, getFamilyColor } = useTheme();
   // The light theme's family colors are too dark to keep their hue in a pale tint.
-  const tint = beerStyle ? FAMILIES_BY_ID[beerStyle.familyId].darkColorHex : colors.outline;
+  const tint = beerStyle
+    ? mixColors(
+        getFamilyColor(beerStyle.familyId),
+        FAMILIES_BY_ID[beerStyle.familyId].darkColorHex,
+        0.5,
+      )
+    : colors.outline;
   const backgroundColor = mixColors(colors.field, tint, TINT_RATIOS[scheme]);
   return (
     <SvgImage
