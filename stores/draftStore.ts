@@ -10,14 +10,14 @@ import type { Device } from '@/services/types';
 import type { JournalStore } from './journalStore';
 import { getFailedLoadState, type Loadable, LOADED, LOADING } from './loadStatus';
 
-const NEW_DRAFT_KEY = 'new';
+export const NEW_DRAFT_KEY_PREFIX = 'new:';
 
 export type Draft = { entryId: string; fields: EntryFields };
 
 type Drafts = Record<string, Draft>;
 
 export type DraftState = Loadable & {
-  /** Keyed by `'new'` or by the id of the entry being edited. */
+  /** Keyed by `entryId`, after `NEW_DRAFT_KEY_PREFIX` if the entry does not exist yet. */
   drafts: Drafts;
   /** Applies at once. If the write rejects, the draft stays in memory and the next write has it. */
   saveDraft(key: string, draft: Draft): Promise<void>;
@@ -50,8 +50,8 @@ export function createDraftStore({ gateway, journal, device }: Dependencies): St
   const unsavedChanges = new Map<string, Draft | null>();
   /** The write that has not started yet. Every change made until it starts shares it. */
   let queuedWrite: Promise<void> | null = null;
-  /** The `entryId` that the `'new'` draft has in storage. */
-  let storedNewEntryId: string | null = null;
+  /** The stored form of each loaded new draft that is still unchanged, by its key in memory. */
+  const storedOrigins = new Map<string, { key: string; entryId: string }>();
 
   const store = createStore<DraftState>(() => ({
     ...LOADING,
@@ -61,22 +61,34 @@ export function createDraftStore({ gateway, journal, device }: Dependencies): St
     discardDraft: (key) => changeDraft(key, null),
   }));
 
+  /**
+   * Gives each new draft in `stored` a fresh `entryId`. The process or tab that wrote the draft may
+   * save it too, and under the same id a different beer typed here would overwrite that entry.
+   */
+  function addStoredDrafts(drafts: Drafts, stored: Drafts): Drafts {
+    const result = { ...drafts };
+    const loadedKeys = [...storedOrigins.values()].map((origin) => origin.key);
+    for (const [key, draft] of Object.entries(stored)) {
+      if (key in drafts || loadedKeys.includes(key)) continue;
+      if (key.startsWith(NEW_DRAFT_KEY_PREFIX)) {
+        const entryId = device.createUuid();
+        result[NEW_DRAFT_KEY_PREFIX + entryId] = { ...draft, entryId };
+        storedOrigins.set(NEW_DRAFT_KEY_PREFIX + entryId, { key, entryId: draft.entryId });
+      } else {
+        result[key] = draft;
+      }
+    }
+    return result;
+  }
+
   async function loadDrafts(): Promise<void> {
     const { clearCount } = journal.getState();
     try {
       const stored = applyChanges((await record.read()) ?? {}, unsavedChanges);
       if (journal.getState().clearCount !== clearCount) return;
 
-      const { drafts } = store.getState();
-      const newDraft = stored[NEW_DRAFT_KEY];
-      if (newDraft && !drafts[NEW_DRAFT_KEY]) {
-        // The process or tab that wrote this draft may have saved it too. Under the same id, a
-        // different beer typed into it here would overwrite that entry.
-        storedNewEntryId = newDraft.entryId;
-        stored[NEW_DRAFT_KEY] = { ...newDraft, entryId: device.createUuid() };
-      }
-      store.setState({ drafts: { ...stored, ...drafts }, ...LOADED });
-      discardSavedNewDraft();
+      store.setState({ drafts: addStoredDrafts(store.getState().drafts, stored), ...LOADED });
+      discardSavedNewDrafts();
     } catch (error) {
       store.setState(getFailedLoadState(store.getState(), error));
     }
@@ -96,7 +108,9 @@ export function createDraftStore({ gateway, journal, device }: Dependencies): St
   }
 
   function changeDraft(key: string, draft: Draft | null): Promise<void> {
-    if (key === NEW_DRAFT_KEY) storedNewEntryId = draft?.entryId ?? null;
+    const origin = storedOrigins.get(key);
+    if (origin) unsavedChanges.set(origin.key, null);
+    storedOrigins.delete(key);
     unsavedChanges.set(key, draft);
     store.setState(({ drafts }) => ({ drafts: applyChanges(drafts, unsavedChanges) }));
     queuedWrite ??= enqueue(writeChanges);
@@ -104,19 +118,21 @@ export function createDraftStore({ gateway, journal, device }: Dependencies): St
   }
 
   /** Completes a save that was interrupted between storing the entry and discarding its draft. */
-  function discardSavedNewDraft(): void {
-    const draft = store.getState().drafts[NEW_DRAFT_KEY];
-    if (draft && journal.getState().entries.some((entry) => entry.id === storedNewEntryId)) {
-      changeDraft(NEW_DRAFT_KEY, null).catch(() => undefined);
+  function discardSavedNewDrafts(): void {
+    for (const [key, { entryId }] of storedOrigins) {
+      if (journal.getState().entries.some((entry) => entry.id === entryId)) {
+        changeDraft(key, null).catch(() => undefined);
+      }
     }
   }
 
   journal.subscribe((state, previous) => {
     if (state.clearCount !== previous.clearCount) {
       unsavedChanges.clear();
+      storedOrigins.clear();
       store.setState({ drafts: {}, ...LOADED });
     } else if (state.status !== previous.status) {
-      discardSavedNewDraft();
+      discardSavedNewDrafts();
     }
   });
 

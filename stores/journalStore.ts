@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FamilyId } from '@/content/families';
 import type { TrackEvent } from '@/data/analytics/eventCatalog';
 import { assertValidEntry, sanitizeEntry } from '@/data/journal/entrySchema';
-import { compareNewestFirst, upsertSortedEntries } from '@/data/journal/order';
+import { compareNewestFirst, upsertEntries, upsertEntry } from '@/data/journal/order';
 import { applyEntryFields, reuseUnchangedEntries } from '@/data/journal/revisions';
 import type { EntryFields, TastingEntry } from '@/data/journal/types';
 import { MAX_ENTRY_COUNT } from '@/data/journal/validation';
@@ -125,7 +125,7 @@ export function createJournalStore(dependencies: Dependencies): JournalStore {
       return { entry, previous };
     });
 
-    const entries = upsertSortedEntries(state.entries, [entry]);
+    const entries = upsertEntry(state.entries, entry);
     const passport = reconcilePassport(state.passport, entries, () => now.toISOString());
     const earnedFamilyIds = await publishChange(entries, passport);
     events.trackSave(entry, previous);
@@ -157,19 +157,23 @@ export function createJournalStore(dependencies: Dependencies): JournalStore {
     const state = getState();
     const newEntriesById = new Map(incoming.map((entry) => [entry.id, entry]));
     for (const { id } of state.entries) newEntriesById.delete(id);
-    const expectedEntries = [...state.entries, ...newEntriesById.values()];
-    if (newEntriesById.size > 0 && expectedEntries.length > MAX_ENTRY_COUNT) {
+    const newEntries = [...newEntriesById.values()];
+    if (newEntries.length > 0 && state.entries.length + newEntries.length > MAX_ENTRY_COUNT) {
       return createRefusedMerge('entry_limit');
     }
 
     // The dates are stored first, so an interrupted merge does not derive them from a subset.
     const basePassport = savedPassport
       ? mergePassports(state.passport, savedPassport)
-      : reconcilePassport(state.passport, expectedEntries, getTastingTimestamp);
+      : reconcilePassport(
+          state.passport,
+          upsertEntries(state.entries, newEntries),
+          getTastingTimestamp,
+        );
     await passportRecord.write(basePassport);
     const { storedEntries, ...result } = await mergeIntoShards(dependencies, incoming, onProgress);
 
-    const mergedEntries = upsertSortedEntries(state.entries, storedEntries);
+    const mergedEntries = upsertEntries(state.entries, storedEntries);
     const entries = reuseUnchangedEntries(state.entries, mergedEntries);
     const getEarnedAt = savedPassport ? undefined : getTastingTimestamp;
     const passport = reconcilePassport(basePassport, entries, getEarnedAt);

@@ -1,6 +1,6 @@
 import { getStorageErrorCode, type StorageErrorCode } from '@/services/storage/StorageError';
 
-export type LoadState = {
+type LoadState = {
   status: 'loading' | 'loaded' | 'failed';
   /** Why the last load failed, or null if it succeeded. */
   errorCode: StorageErrorCode | null;

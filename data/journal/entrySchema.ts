@@ -18,16 +18,17 @@ const IMPORTED_VALUE_NAMES = ['rating', 'styleText', 'beerName', 'brewery', 'not
 const DAYS_1_TO_28 = '(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])';
 const DAYS_29_AND_30 = '(?:0[13-9]|1[0-2])-(?:29|30)';
 const DAY_31 = '(?:0[13578]|1[02])-31';
-const COMMON_DATE_PREFIX = new RegExp(`^\\d{4}-(?:${DAYS_1_TO_28}|${DAYS_29_AND_30}|${DAY_31})`);
-const TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
-
-function startsWithDate(text: string): boolean {
-  return COMMON_DATE_PREFIX.test(text) || isLocalDate(text.slice(0, DATE_LENGTH));
-}
+const COMMON_DATE = `\\d{4}-(?:${DAYS_1_TO_28}|${DAYS_29_AND_30}|${DAY_31})`;
+const TIME = 'T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d{3}Z';
+const COMMON_DATE_PATTERN = new RegExp(`^${COMMON_DATE}$`);
+const COMMON_TIMESTAMP_PATTERN = new RegExp(`^${COMMON_DATE}${TIME}$`);
+const TIMESTAMP_PATTERN = new RegExp(`^(.{10})${TIME}$`);
 
 export function isTimestamp(value: unknown): value is Timestamp {
-  return typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && startsWithDate(value);
+  return (
+    typeof value === 'string' &&
+    (COMMON_TIMESTAMP_PATTERN.test(value) || isLocalDate(TIMESTAMP_PATTERN.exec(value)?.[1]))
+  );
 }
 
 /** Checks types only, so it also accepts a half-written form. */
@@ -43,12 +44,18 @@ export function isEntryFields(value: unknown): value is EntryFields & Record<str
   );
 }
 
+function isOptionalText(value: unknown): boolean {
+  return value === undefined || typeof value === 'string';
+}
+
 function isImportedValues(value: unknown): value is ImportedValues {
   return (
     isRecord(value) &&
-    IMPORTED_VALUE_NAMES.every(
-      (name) => value[name] === undefined || typeof value[name] === 'string',
-    )
+    isOptionalText(value.rating) &&
+    isOptionalText(value.styleText) &&
+    isOptionalText(value.beerName) &&
+    isOptionalText(value.brewery) &&
+    isOptionalText(value.note)
   );
 }
 
@@ -62,8 +69,7 @@ export function isTastingEntry(value: unknown): value is TastingEntry {
     isTextWithin(value.beerName, ENTRY_TEXT_LIMITS.beerName) &&
     isTextWithin(value.brewery, ENTRY_TEXT_LIMITS.brewery) &&
     isTextWithin(value.note, ENTRY_TEXT_LIMITS.note) &&
-    value.date.length === DATE_LENGTH &&
-    startsWithDate(value.date) &&
+    (COMMON_DATE_PATTERN.test(value.date) || isLocalDate(value.date)) &&
     (value.rating === null || isRating(value.rating)) &&
     (value.styleId === null || value.styleId.length <= MAX_ID_LENGTH) &&
     isTimestamp(value.createdAt) &&

@@ -8,25 +8,23 @@ export function compareNewestFirst(first: TastingEntry, second: TastingEntry): n
   return 0;
 }
 
-/** Adds or replaces `changedEntries` by id in `sortedEntries`, without sorting the whole list. */
-export function upsertSortedEntries(
+/** Adds `entry` to `sortedEntries`, or replaces the one with its id, without sorting again. */
+export function upsertEntry(
   sortedEntries: readonly TastingEntry[],
+  entry: TastingEntry,
+): TastingEntry[] {
+  const result = sortedEntries.filter((other) => other.id !== entry.id);
+  const olderIndex = result.findIndex((other) => compareNewestFirst(entry, other) < 0);
+  result.splice(olderIndex === -1 ? result.length : olderIndex, 0, entry);
+  return result;
+}
+
+/** Returns `entries` with `changedEntries` added or replaced by id, newest first. */
+export function upsertEntries(
+  entries: readonly TastingEntry[],
   changedEntries: readonly TastingEntry[],
 ): TastingEntry[] {
   const changedById = new Map(changedEntries.map((entry) => [entry.id, entry]));
-  const insertions = [...changedById.values()].sort(compareNewestFirst);
-  const result: TastingEntry[] = [];
-  let insertionIndex = 0;
-
-  for (const entry of sortedEntries) {
-    if (changedById.has(entry.id)) continue;
-    let insertion = insertions[insertionIndex];
-    while (insertion && compareNewestFirst(insertion, entry) < 0) {
-      result.push(insertion);
-      insertionIndex += 1;
-      insertion = insertions[insertionIndex];
-    }
-    result.push(entry);
-  }
-  return result.concat(insertions.slice(insertionIndex));
+  const otherEntries = entries.filter((entry) => !changedById.has(entry.id));
+  return [...otherEntries, ...changedById.values()].sort(compareNewestFirst);
 }

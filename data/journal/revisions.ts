@@ -17,7 +17,7 @@ export function applyEntryFields(
   return { ...previous, ...trimmed, updatedAt: new Date(updatedTime).toISOString() };
 }
 
-/** Returns `next` with the object identity of each unchanged entry, or all of, `previous`. */
+/** Returns `next` with unchanged entries taken from `previous`, or `previous` if all are. */
 export function reuseUnchangedEntries(
   previous: readonly TastingEntry[],
   next: readonly TastingEntry[],

@@ -1,7 +1,6 @@
 import { FAMILY_IDS, type FamilyId } from '@/content/families';
 import { findStyle } from '@/data/catalog';
 import { parseLocalDate, type Timestamp } from '@/data/dates';
-import { compareNewestFirst } from '@/data/journal/order';
 import type { TastingEntry } from '@/data/journal/types';
 
 export type Stamp = { familyId: FamilyId; earnedAt: Timestamp | null; firstEntryId: string | null };
@@ -14,7 +13,7 @@ export type Passport = {
 };
 
 /** Returns `earnedAt` for a new stamp, given the earliest tasting of its family. */
-export type GetEarnedAt = (firstEntry: TastingEntry) => Timestamp;
+type GetEarnedAt = (firstEntry: TastingEntry) => Timestamp;
 
 export function createStamps(createStamp: (familyId: FamilyId) => Stamp): Passport['stamps'] {
   const pairs = FAMILY_IDS.map((familyId) => [familyId, createStamp(familyId)]);
@@ -69,36 +68,34 @@ function inferEarnedAt(entry: TastingEntry): Timestamp {
   return entry.imported ? getTastingTimestamp(entry) : entry.createdAt;
 }
 
+function reconcileStamp(
+  { familyId, earnedAt, firstEntryId }: Stamp,
+  entries: readonly TastingEntry[],
+  getEarnedAt: GetEarnedAt,
+): Stamp {
+  const isInFamily = (entry: TastingEntry) => findStyle(entry.styleId)?.familyId === familyId;
+  const earliest = entries.findLast(isInFamily);
+  if (!earliest) return createLockedStamp(familyId);
+  if (earnedAt === null)
+    return { familyId, earnedAt: getEarnedAt(earliest), firstEntryId: earliest.id };
+
+  const firstEntry = entries.findLast((entry) => entry.id === firstEntryId && isInFamily(entry));
+  return { familyId, earnedAt, firstEntryId: (firstEntry ?? earliest).id };
+}
+
 /**
- * Makes `passport` agree with `entries`: a stamp is earned exactly while its family has an entry,
- * and the page is complete exactly while every stamp is earned. Existing dates are kept. Returns
- * `passport` itself if nothing changes.
+ * Makes `passport` agree with `entries`, which are newest first: a stamp is earned exactly while
+ * its family has an entry, and the page is complete exactly while every stamp is earned. Existing
+ * dates are kept. Returns `passport` itself if nothing changes.
  */
 export function reconcilePassport(
   passport: Passport,
   entries: readonly TastingEntry[],
   getEarnedAt: GetEarnedAt = inferEarnedAt,
 ): Passport {
-  const earliestEntries = new Map<FamilyId, TastingEntry>();
-  const familiesWithFirstEntry = new Set<FamilyId>();
-  for (const entry of entries) {
-    const familyId = findStyle(entry.styleId)?.familyId;
-    if (!familyId) continue;
-    const earliest = earliestEntries.get(familyId);
-    if (!earliest || compareNewestFirst(earliest, entry) < 0) earliestEntries.set(familyId, entry);
-    if (entry.id === passport.stamps[familyId].firstEntryId) familiesWithFirstEntry.add(familyId);
-  }
-
-  const stamps = createStamps((familyId) => {
-    const earliest = earliestEntries.get(familyId);
-    if (!earliest) return createLockedStamp(familyId);
-    const { earnedAt, firstEntryId } = passport.stamps[familyId];
-    return {
-      familyId,
-      earnedAt: earnedAt ?? getEarnedAt(earliest),
-      firstEntryId: familiesWithFirstEntry.has(familyId) ? firstEntryId : earliest.id,
-    };
-  });
+  const stamps = createStamps((familyId) =>
+    reconcileStamp(passport.stamps[familyId], entries, getEarnedAt),
+  );
 
   const earnedTimes = FAMILY_IDS.flatMap((familyId) => stamps[familyId].earnedAt ?? []).sort();
   const isComplete = earnedTimes.length === FAMILY_IDS.length;
