@@ -50,7 +50,7 @@ Germany was a patchwork of kingdoms, duchies and free cities until 1871, each wi
 
 London sits on chalk. Water drawn from it is rich in carbonate, which makes a pale, hoppy beer taste coarse. Roasted malt is acidic enough to cancel the effect, so the capital’s water flattered brown beer, and the capital became the city of porter and stout.
 
-Burton upon Trent, a small town in the Midlands, draws water that has seeped through gypsum. The sulfate in it sharpens hop bitterness to a clean, dry point, and the calcium helps the beer drop clear. It also gives a fresh pint a whiff of struck match, known as the Burton snatch. When pale ale came into fashion, nobody could match the place. By the 1880s it had some thirty breweries, several of them branches of London firms that had given up and moved.
+Burton upon Trent, a small town in the Midlands, draws water that has seeped through gypsum. The sulfate in it sharpens hop bitterness to a clean, dry point, and the calcium helps the beer drop clear. It also gives a fresh pint a whiff of struck match, known as the Burton snatch. When pale ale came into fashion, nobody could match the place. By the 1880s it had some thirty breweries, several of them branches of London firms that had given up trying to do it at home.
 
 Then chemists worked out which salts were responsible, and that they could be bought by the sack. Brewers from San Diego to Sydney now stir gypsum into their water before making an IPA. The verb for this is to Burtonize.`,
   },
@@ -119,7 +119,7 @@ Zaplatím: I’ll pay. The server adds up the pencil strokes on the slip of pape
     summary: 'Vienna’s amber lager owes something to a study trip that shaded into espionage.',
     styleIds: ['vienna-lager', 'marzen'],
     imageKey: 'vienna-lager',
-    body: `Two well-mannered young men toured the breweries of Britain in 1833. Anton Dreher was heir to a brewery at Schwechat, outside Vienna, and Gabriel Sedlmayr to the Spaten brewery in Munich. British brewing was the most advanced in the world, and where their hosts were slow to explain it, the visitors helped themselves. They had a hollow cane made, with a valve at the tip, dipped it into the vats when no one was looking, and analyzed the contents at their lodgings.
+    body: `Two well-mannered young men toured the breweries of Britain in 1833. Anton Dreher was heir to a brewery at Schwechat, outside Vienna, and Gabriel Sedlmayr to the Spaten brewery in Munich. British brewing was the most advanced in the world, and where their hosts were slow to explain it, the visitors helped themselves. As the story is told, they had a hollow cane made, with a valve at the tip, dipped it into the vats when no one was looking, and analyzed the contents at their lodgings.
 
 The most valuable thing they took home was a way of drying malt gently, so that it came out light and free of smoke. Dreher combined it with Bavarian lager yeast, and in 1841 he was selling a clear, copper-colored beer with a taste of fresh toast. It made his firm one of the largest on the Continent.
 
@@ -130,7 +130,7 @@ Fashion moved on to gold, and Austria moved with it. The everyday beer there now
     kind: 'origin',
     origin: 'Scotland',
     title: 'Scotland still counts in shillings',
-    summary: 'The coin was abolished in 1971, but nobody told the beer.',
+    summary: 'Britain’s money went decimal in 1971, but nobody told the beer.',
     styleIds: ['wee-heavy'],
     imageKey: 'wee-heavy',
     body: `The mark 80/- on a Scottish tap is pronounced eighty shilling, or eighty bob. It is a Victorian wholesale price. Breweries invoiced their ales by the cask, stronger beer cost more, and the figure on the bill became the name of the drink. It stayed the name long after it stopped being the price.
@@ -163,7 +163,7 @@ The survivors make bière de garde, blond, amber or brown, and rounder and malti
     imageKey: 'baltic-porter',
     body: `One is nearly black, as smooth as cream, and tastes of plums in chocolate. The other is pale as straw, fizzes like champagne, and smells of an oak fire.
 
-The first is Baltic porter, at 6.5 to 9.5 percent. Other countries around that sea brew it too, but Poland held on to it most firmly. The Żywiec brewery has made one since 1881, and through the communist decades, when the choice was otherwise pale lager or pale lager, porter stayed on the list. Polish enthusiasts call it the nation’s brewing treasure.
+The first is Baltic porter, at 6.5 to 9.5 percent. Other countries around that sea brew it too, but Poland held on to it most firmly. The one from Żywiec dates from 1881, and through the communist decades, when the choice was otherwise pale lager or pale lager, porter stayed on the list. Polish enthusiasts call it the nation’s brewing treasure.
 
 The second is Grodziskie, from the town of Grodzisk Wielkopolski, made from oak-smoked wheat and only about 3 percent. It was less lucky. The last brewery closed in 1993, and the style was kept alive by homebrewers until production returned to the town in 2015. It is still rare abroad; among the styles here, rauchbier gives an idea of the smoke, though none of the lightness.
 

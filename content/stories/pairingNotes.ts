@@ -29,7 +29,7 @@ The burn of a chili is capsaicin, tripping a nerve receptor whose proper job is 
 
 What soothes is sweetness, at a modest strength. A Munich dunkel, with its taste of bread crust, is very good with the dried chilies of a mole or a bowl of Texas red. Vienna lager does the same for tacos. A hefeweizen has hardly any bitterness, and its banana softness suits a Thai curry.
 
-Some people order hot food in order to suffer, and they should keep the IPA. For a real emergency no beer is much use. Ask for yogurt.`,
+With a mild, fragrant curry an IPA is very good, and those who order hot food in order to suffer should keep theirs too. For a real emergency no beer is much use. Ask for yogurt.`,
   },
   {
     id: 'pairing-shellfish',

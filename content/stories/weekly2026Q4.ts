@@ -37,7 +37,7 @@ It only works in the cold half of the year, roughly from late October to early s
 
 What follows in the barrel is a relay. Bacteria arrive first, ordinary yeasts make most of the alcohol, other bacteria sour it, and the slow wild yeast Brettanomyces spends a year or two eating what the rest could not. No two barrels finish alike. A blender tastes along the rows, marries one-, two- and three-year-old lambic, and bottles the result, where the young beer’s leftover sugar turns to sparkle. That is gueuze: bone dry, and smelling of lemon peel, hay and cellar.
 
-Some of the wort left out this week will not be poured until the next decade.`,
+Some of the wort left out this season will not be poured until the next decade.`,
   },
   {
     id: 'where-the-smoke-went',
@@ -49,7 +49,7 @@ Some of the wort left out this week will not be poured until the next decade.`,
     imageKey: 'rauchbier',
     body: `Nobody did, or not on purpose. To make malt, you soak barley until it sprouts and then dry it before it turns into grass. With luck and a good climate, sun and wind will do the drying. Otherwise you light a fire under it, and for much of history the heat came up through the grain with the smoke still attached.
 
-Brewers did not find this romantic. Old manuals treat smokiness as a fault and rank fuels by how little of it they leave, with straw well ahead of wood. English maltsters were trying coke by the 1640s. In the nineteenth century came kilns that kept the fumes in a flue and sent only clean hot air through the grain, and within a few generations a flavor that had been ordinary for centuries was all but gone.
+Brewers did not find this romantic. Old manuals treat smokiness as a fault and rank fuels by how little of it they leave, with straw well ahead of wood. English maltsters were trying coke by the 1640s. Kilns that kept the fumes in a flue and sent only clean hot air through the grain spread across Europe in the nineteenth century, and within a few generations a flavor that had been ordinary for centuries was all but gone.
 
 In Bamberg, in the north of Bavaria, two breweries never made the switch. Schlenkerla and Spezial still malt their own barley over burning beech logs. Underneath, the town’s classic rauchbier is a Märzen, a smooth amber lager of modest bitterness. On top is something that nearly every newcomer calls bacon.
 
@@ -87,7 +87,7 @@ You can repeat their other experiment with a can of nitro stout and any tall, st
 
 1839. The citizens who hold brewing rights agree to stop working separately and build one modern brewery between them. The young architect Martin Stelzer gets the job. The site, by the Radbuza River, has two gifts: sandstone soft enough to tunnel for cellars, and water with almost nothing dissolved in it.
 
-1842. They have hired a Bavarian, Josef Groll, who is 29 and remembered chiefly for his bad manners. On October 5 he brews with Bavarian lager yeast, a great deal of Saaz hops, and malt dried very pale by English methods. None of these is new, but they have not met in this water before. The soft water lets the hops be lavish without turning harsh, and the cold cellar drops the beer bright. The first casks are tapped on November 11, at the St Martin’s fair. Lager, as far as anyone present knows, is brown. This is gold.
+1842. They have hired a Bavarian, Josef Groll, who is 29 and remembered chiefly for his bad manners. On October 5 he brews with Bavarian lager yeast, a great deal of Bohemian hops, and malt dried very pale by English methods. None of these is new, but they have not met in this water before. The soft water lets the hops be lavish without turning harsh, and the cold cellar drops the beer bright. The first casks are tapped on November 11, at the St Martin’s fair. Lager, as far as anyone present knows, is brown. This is gold.
 
 1845. Groll’s contract runs out and is not renewed. He goes home to Vilshofen, where he will take over his father’s brewery and live another four decades in obscurity. Railways will carry his beer to Vienna, Paris and beyond, and imitators will borrow the town’s name until it means almost any pale lager at all. By 1898 the brewery will feel obliged to register a new trademark, Urquell, which is German for the original source.`,
   },
@@ -138,7 +138,7 @@ Sense four, rare, chiefly among brewers: difficult. There is no heap of hops or 
 
 The dates do not fit. Prohibition began in 1920. Anton Schwarz, a brewing chemist from Bohemia, was urging American brewers to use rice and corn some fifty years before that. Budweiser, launched in 1876, was made with rice long before anyone padlocked a saloon.
 
-The motive is wrong too. Drinkers of the 1870s wanted the pale, sparkling beer that was coming out of Bohemia, and American barley would not make it. The six-row kind that farmers grew was loaded with protein, which left a lager heavy and turned it cloudy on ice. But it also had enzymes to spare, enough to convert the starch of a second grain that brought almost no protein with it. Corn and rice cleared the beer. They required an extra cooking vessel and extra skill, and the results were sold at premium prices.
+The motive is shaky too, as the historian Maureen Ogle has shown. Drinkers of the 1870s wanted the pale, sparkling beer that was coming out of Bohemia, and American barley would not make it. The six-row kind that farmers grew was loaded with protein, which left a lager heavy and turned it cloudy on ice. But it also had enzymes to spare, enough to convert the starch of a second grain that brought almost no protein with it. Corn and rice cleared the beer. They required an extra cooking vessel and extra skill, and the results were sold at premium prices.
 
 Prohibition can be convicted of a lesser offense. It closed hundreds of local breweries for good and left the field to large ones, which made beer for the widest possible audience. Wartime rationing, and decades of consumer testing after it, took the bitterness down by steps too small to notice. Today the style sits between 8 and 18 IBU, where its Czech ancestor has 30 to 45.
 
@@ -190,7 +190,7 @@ It has a museum, and in the museum is one of the bottles from the wreck, still s
     imageKey: 'wee-heavy',
     body: `Order a Christmas beer in an old Brussels café this week and it may arrive in a glass with a round belly and a flaring top. It takes a moment to recognize the shape as a thistle. The label is tartan. The beer is dark ruby and tastes like the edge of a fruitcake, and the waiter, who may never have been north of Antwerp, calls it a Scotch.
 
-Edinburgh was famous for such ale in the nineteenth century: very strong, lightly hopped and rich with unfermented malt. At home it came to be sold in little bottles, which is the usual explanation of the name wee heavy. Abroad, it found no better friends than the Belgians. British beer was already smart there before 1914, and after the war it was the drink of the liberators as well. John Martin, an Englishman who had set up as an importer in Antwerp, has had his name on Gordon Scotch Ale since 1924. A Christmas edition followed.
+Edinburgh was famous for such ale in the nineteenth century: very strong, sweet and rich with unfermented malt. At home it came to be sold in little bottles, which is the usual explanation of the name wee heavy. Abroad, it found no better friends than the Belgians. British beer was already smart there before 1914, and after the war it was the drink of the liberators as well. The firm of John Martin, an Englishman who had set up as an importer in Antwerp, dates its Gordon Scotch Ale to 1924. A Christmas edition followed.
 
 Local brewers were not going to leave that trade to foreigners, and by the 1920s they were making Scotch of their own. The brewery in the village of Silly says that it got its recipe from a soldier who stayed on after the armistice. Even Duvel, as pale and as Belgian as beer gets, traces its yeast to Scotland.
 

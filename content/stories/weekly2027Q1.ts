@@ -15,7 +15,7 @@ Banana. Cloves. A whole bakery, arriving from nowhere.
 
 Your tongue reports only a handful of things: sweet, sour, salty, bitter, savory. The rest of what we call taste is smell, carried up the back of the throat each time we exhale. The brain files it under mouth because that is where the food is. This is why beer judges look so vacant just after swallowing, lips closed, breathing slowly. They are waiting for the second half.
 
-That settles where the banana was hiding, but not how it got in. A Bavarian wheat beer contains wheat, barley, hops, water and yeast, and the culprit is the yeast. As it ferments it gives off isoamyl acetate, the very compound that a banana makes as it ripens. It also converts an acid in the grain into a close chemical cousin of clove oil. A brewer can lean toward the fruit or the spice by how the mash and the fermentation are run. Give much the same grain to a neutral yeast and you get American wheat, which tastes of bread and has no banana in it at all.
+That settles where the banana was hiding, but not how it got in. A Bavarian wheat beer contains wheat, barley, hops, water and yeast, and the culprit is the yeast. As it ferments it gives off isoamyl acetate, the very compound that a banana makes as it ripens. It also converts an acid in the grain into a close cousin of the compound that scents cloves. A brewer can lean toward the fruit or the spice by how the mash and the fermentation are run. Give much the same grain to a neutral yeast and you get American wheat, which tastes of bread and has no banana in it at all.
 
 So when a beer reminds you of something absurd, such as bubble gum or a new pencil, write it down; the two may well have a molecule in common. The nose trick takes one mouthful, and it works with alcohol-free wheat beer, if that is the kind of January you are having. It also works with a jelly bean.`,
   },
@@ -48,7 +48,7 @@ Then what should I say when someone asks whether I prefer ale or lager? Ask what
     imageKey: 'blonde-ale',
     body: `It was made of steel, it weighed several times what a modern one does, and it had no way in. You needed a separate tool, a steel lever with a pointed beak, to punch a triangular hole in the lid. Early cans carried a diagram.
 
-The American Can Company had spent years on two problems. Beer under pressure burst the seams of an ordinary food tin, and beer touching metal turned cloudy and foul. With a stronger body and a plastic lining, the company was ready, but the big breweries were not. It took a regional firm, Krueger of Newark, New Jersey, to try it. On January 24, 1935, Krueger’s beer and its cream ale, a light, golden forerunner of today’s blonde ales, went on sale in Richmond, Virginia, far enough from home that a failure would not be talked about.
+The American Can Company had spent years on two problems. Beer under pressure burst the seams of an ordinary food tin, and beer touching metal turned cloudy and foul. With a stronger body and a plastic lining, the company was ready, but the big breweries were not. It took a regional firm, Krueger of Newark, New Jersey, to try it. On January 24, 1935, Krueger’s beer and its cream ale, a light, golden relative of today’s blonde ales, went on sale in Richmond, Virginia, far enough from home that a failure would not be talked about.
 
 By the end of the year, dozens of breweries were canning. Cans stacked, needed no deposit and did not have to be hauled back. Aluminum arrived in the late 1950s and the pull tab in the early 1960s. Along the way the can became so firmly attached to cheap lager that when Oskar Blues, a Colorado brewpub, put a hoppy pale ale in one in 2002, it was partly as a joke.
 
@@ -66,11 +66,11 @@ The joke had science on its side. A can admits no light and seals more tightly t
 
 Oat stout was a sensation of the 1890s, trading on the wholesome reputation of porridge. Maclay of Alloa, in Scotland, was one of the first to make it and appears to have meant it: as late as the 1960s, malted oats were about a third of its recipe. The firm tried to protect the idea with a patent. Rivals used a different form of oats and a slightly different name, and carried on.
 
-Now to London. In 1910, the oatmeal stout of Barclay Perkins was roughly 3 percent oats. By the 1920s the brewery was adding a few pounds to an entire batch. Whitbread, in 1912, recorded one measure of oats in a total of 402, or a quarter of one percent. It did not even go to the trouble of a separate brew. The oats went into its regular stout, some of which was then given a different label.
+Now to London. In 1910, the oatmeal stout of Barclay Perkins was roughly 3 percent oats. That was generous. Other ledgers in the city show 1 percent or less, and Whitbread got by on under half of one percent. It did not even go to the trouble of a separate brew. The oats went into its regular stout, some of which was then given a different label.
 
-The style dwindled away after the Second World War, and one can see why few people noticed. Samuel Smith of Yorkshire brought it back around 1980, and modern brewers typically use 5 to 20 percent. That is enough to do something. Oats have little flavor, but they are full of the gummy fiber that makes porridge cling to the spoon, and they give a stout a slippery, silken weight. Makers of hazy IPA buy them by the ton for the same effect.
+The style dwindled after the Second World War, and one can see why few people noticed. Samuel Smith of Yorkshire brought it back to England around 1980, and modern brewers typically use 5 to 20 percent. That is enough to do something. Oats have little flavor, but they are full of the gummy fiber that makes porridge cling to the spoon, and they give a stout a slippery, silken weight. Makers of hazy IPA buy them by the ton for the same effect.
 
-Pour one today and you may be getting forty times the oats that Whitbread’s customers did.`,
+Pour one today and you are probably getting at least ten times the oats that Whitbread’s customers did.`,
   },
   {
     id: 'what-ibu-measures',
@@ -84,7 +84,7 @@ Pour one today and you may be getting forty times the oats that Whitbread’s cu
 
 This matters, because the instrument cannot detect sugar and you can. Black coffee and coffee with three sugars contain the same amount of coffee. A barley wine may measure 60 IBU and seem mellow, since it is thick with malt, while a bone-dry German pils at 38 makes you sit up. The number says little about roasted grain, either, which supplies a good part of the bite in an Irish stout.
 
-It is least useful at the top. In the 2000s, brewers of double IPA competed to print ever larger figures, up to 1,000 and beyond. Those were calculated from the quantity of hops thrown in. But only so much will dissolve, and when such beers went to a laboratory they came back at a small fraction of the claim. The style’s honest range is 60 to 100.
+It is least useful at the top. Around 2010, brewers of double IPA competed to print ever larger figures, up to 1,000 and beyond. Those were calculated from the quantity of hops thrown in. But only so much will dissolve, and when such beers went to a laboratory they generally came back far short of the claim. The style’s usual range is 60 to 100.
 
 The figure becomes helpful when you read it next to the strength, which is a rough guide to how much malt stands in the way. Divide the IBU by the percentage of alcohol. Around 3 or 4, expect a soft, malty beer. Around 6, the hops will be plain to see. At 8 or more, they are in charge. Our barley wine, at 11 percent, scores between 5 and 6. The little pils, at 4.7, gets an 8.`,
   },
@@ -138,7 +138,7 @@ Mackeson, a brewery at Hythe on the Kent coast, put the idea on sale around 1909
 
 By the 1960s it was thought of as a drink for elderly women in hairnets, and it might have ended with them had American brewers not taken it up. They have since put lactose into stouts that imitate cake and IPAs that imitate milkshakes.
 
-One practical point follows. There is no actual milk in the glass, but lactose is a dairy product all the same. Anyone who avoids it should be wary of the words milk, sweet and pastry on a can, and ask for a dry stout.`,
+One practical point follows. There is no actual milk in the glass, but lactose is a dairy product all the same. Anyone who avoids it should be wary of the words milk, sweet and pastry on a can, and check the ingredients even without them.`,
   },
   {
     id: 'march-beer',
@@ -148,7 +148,7 @@ One practical point follows. There is no actual milk in the glass, but lactose i
     summary: 'What had to be done this month in old Bavaria if there was to be any beer in August.',
     styleIds: ['marzen', 'munich-dunkel'],
     imageKey: 'marzen',
-    body: `First, count the days. Under a rule dating from 1553, the kettles must go cold on St George’s Day, in late April, and may not be lit again until Michaelmas, at the end of September. Beer made in warm weather goes sour, and the duke has had enough of it. Whatever the town is going to drink for five months has to be brewed now.
+    body: `First, count the days. Under a rule dating from 1553, the kettles must go cold on St George’s Day, in late April, and may not be lit again until Michaelmas, at the end of September. Beer made in warm weather goes sour, brewhouses catch fire, and the duke has had enough of both. Whatever the town is going to drink for five months has to be brewed now.
 
 Second, be generous. Winter beer is gone in a few weeks and can be thin. This has to last, so it gets more malt and more hops, both of which help it keep. It will be known by the month of its making, März, as Märzenbier.
 
@@ -172,17 +172,18 @@ The logo is a hexagon with the words Authentic Trappist Product, and it appears 
 
 The order has been defending its name in court since the 1960s, because a monk on a label sells a great deal of beer. Everyone else must settle for the term abbey beer, which can mean a license from a living community, the name of a picturesque ruin, or a drawing of a stained-glass window. Leffe belongs to the largest brewing company in the world. Plenty of abbey beers are excellent, and nothing in the glass will tell you who said prayers that morning.
 
-For a while the Trappist list was growing, with new breweries in Austria, Italy, England and the United States. Then it turned. The American one, in Massachusetts, closed in 2022, and the next year the Austrian abbey announced that its few remaining monks would leave. Demand has never been the difficulty. The job starts well before dawn, and it is for life.`,
+For a while the Trappist list was growing, with new breweries in Austria, Italy, England and the United States. Then it turned. The American one, in Massachusetts, could not be made to pay and closed in 2022. The next year the Austrian abbey announced that its last four monks would leave. Recruits are harder to find than customers. The job starts well before dawn, and it is for life.`,
   },
   {
     id: 'irish-red-via-lille',
     kind: 'style',
     weekStart: '2027-03-15',
     title: 'Irish red, by way of Lille',
-    summary: 'How a French brewery, a Colorado giant and one ginger beard named a national style.',
+    summary:
+      'Ireland’s other famous beer owes its name to one brewery in France and another in Colorado.',
     styleIds: ['irish-red-ale', 'english-bitter'],
     imageKey: 'irish-red-ale',
-    body: `The telephone call came from the French embassy. It was 1974, and Pelforth, a brewery near Lille, was looking for a traditional foreign beer to make under license. Did G. H. Lett and Company of Enniscorthy, County Wexford, have anything suitable?
+    body: `The telephone call came from the French embassy in Dublin. It was 1974, and Pelforth, a brewery near Lille, was in the market for somebody else’s heritage. Could G. H. Lett and Company of Enniscorthy, County Wexford, spare some?
 
 Lett’s had not brewed since 1956. It had kept its license and its old records, however, and it had once sold something called Ruby Ale. It also had, in Bill Lett, a proprietor with a magnificent red beard. The French came, read the books and launched George Killian’s Bière Rousse, with Lett himself in the advertisements. Rousse is the word for a redhead.
 
@@ -218,9 +219,9 @@ That clean background is the mark of the hybrid, which now ferments about nine i
     summary: 'A French farm beer was saved by other people’s empties.',
     styleIds: ['biere-de-garde'],
     imageKey: 'biere-de-garde',
-    body: `For its first forty-six years, the most influential beer in France did not have a name. Félix Duyck began making it in 1922, on a farm in the village of Jenlain, near Valenciennes. It was amber, it was kept a while in barrels before it was sold, and the neighbors called it vieille bière, old beer.
+    body: `For its first forty-six years, the best-known ale in northern France did not have a name. Félix Duyck began making it in 1922, on a farm in the village of Jenlain, near Valenciennes. It was amber, it was kept a while in barrels before it was sold, and the neighbors called it vieille bière, old beer.
 
-After the Second World War, people wanted to drink at home, and Duyck needed bottles. In 1949 he and his son Robert began using recycled champagne bottles, which were sturdy and already made. The beer inside was the same, but it no longer looked it. A bottle of that size is put in the middle of the table and shared. It has shoulders. With a cork and a wire cage on top, it implies an occasion.
+After the Second World War, new glass was hard to come by. Around 1950 Duyck and his son Robert began using recycled champagne bottles, which were sturdy and already made. The beer inside was the same, but it no longer looked it. A bottle of that size is put in the middle of the table and shared. It has shoulders. With a cork and a wire cage on top, it implies an occasion.
 
 Over the next decades, pale lager closed one northern brewery after another. But a bar in Lille took on the Duycks’ beer, and the city’s students adopted it. It was local, it was rustic, it was the opposite of what the big companies were advertising, and it looked splendid at a party. In 1968 the family finally gave it a name, borrowing that of the village. By the end of the 1970s Jenlain was a cult.
 

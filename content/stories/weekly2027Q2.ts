@@ -33,7 +33,7 @@ So here is a proposal for your own notes. Score a beer on how well it does what 
 
 “And he loaded it with hops as a preservative.” True, or true of the trade in general. Brewers knew by the 1760s that beer for hot climates needed more hops, and they used quantities that would impress a Californian. After many months in a cask, though, the fresh aroma was long gone. A modern English IPA, earthy and biscuity, is closer to it than any tropical American one.
 
-“Then a shipwreck scattered casks on the English coast, and the public got a taste for it.” A nice touch, but the beer was already being advertised at home. One out of five.`,
+“Then a shipwreck scattered casks on the English coast, and the public got a taste for it.” There was such a wreck, in 1839, but by then the beer was already being advertised at home. One out of five.`,
   },
   {
     id: 'purity-law-loophole',
@@ -64,13 +64,13 @@ Modern German law permits wheat in top-fermented beer, so the label is in no leg
     imageKey: 'brown-ale',
     body: `Parma has its ham and Roquefort its cheese, and for about a decade, in the eyes of European law, Newcastle upon Tyne had its brown ale. The brewery applied for the honor itself. In the 1990s it obtained a protected geographical indication, on the basis that the beer was bound up with the city and had to be made there.
 
-It had a fair claim to be a local monument. Launched in 1927, Newcastle Brown was a bottled beer for shipyard and coalfield, with a blue star on the label and the Tyne Bridge inside the star. It defined a style, too: reddish brown, nutty and lightly caramel, drier and stronger than the sweet brown ales of London. It was known as Dog, from the custom of announcing that one was going out to walk it.
+It had a fair claim to be a local monument. Launched in 1927, Newcastle Brown was a bottled beer for shipyard and coalfield, with a blue star on the label and the Tyne Bridge inside the star. It defined a style, too: reddish brown, nutty and lightly caramel, drier and stronger than the sweet brown ales of London. It was known as Dog, supposedly from the custom of announcing that one was going out to walk it.
 
 In 2004 the owners decided to close the city-center brewery and move production to Gateshead. Gateshead is directly across the river. You can see it from Newcastle, and walk there in five minutes. It is not, however, Newcastle, and the company was now about to infringe a protection of which it was the only beneficiary.
 
 There was nothing for it but to write to Brussels again and ask to have the honor taken away. The request was published in the Official Journal of the European Union, with six months allowed for objections, and in 2007 the registration was canceled.
 
-Once loose, the beer kept going. In 2010 it moved to Tadcaster, in Yorkshire, which on Tyneside was considered a good deal worse than Gateshead. Bottles for export have since been filled in the Netherlands, and Americans have been given a different recipe altogether, brewed in the United States. The bridge stayed on the label.`,
+Once loose, the beer kept going. In 2010 it moved to Tadcaster, in Yorkshire, which on Tyneside was considered a good deal worse than Gateshead. Bottles for export have since been filled in the Netherlands, and Americans have been given a different recipe altogether, brewed in the United States. The blue star stayed on the label.`,
   },
   {
     id: 'vienna-in-mexico',
@@ -83,9 +83,9 @@ Once loose, the beer kept going. In 2010 it moved to Tadcaster, in Yorkshire, wh
     imageKey: 'vienna-lager',
     body: `Two facts sit so close together that it seems a pity not to join them. Mexico is known for amber lagers in the Viennese manner. And Mexico once had an emperor from Vienna: Maximilian, younger brother of Franz Joseph, installed in 1864 by the same French invasion that had been checked at Puebla on the fifth of May two years before. Surely he brought a brewer.
 
-Many books say so. But think about what the man would have needed. Lager has to ferment cold and rest cold for weeks, which in the 1860s meant ice by the hundreds of tons. Mexico had no refrigerating machines in its breweries and scarcely any railroad. It also had a war on. Maximilian reigned for three years, never controlled the whole country, and was shot at Querétaro in June 1867.
+So runs the legend. But think about what the man would have needed. Lager has to ferment cold and rest cold for weeks, which in the 1860s meant ice by the hundreds of tons. Mexico had no refrigerating machines in its breweries and scarcely any railroad. It also had a war on. Maximilian reigned for three years, never controlled the whole country, and was shot at Querétaro in June 1867.
 
-Lager took hold some twenty years later, for unromantic reasons. Rail lines from the United States brought in machinery and malt, and brewers from Switzerland, Germany and Alsace set up in Toluca, Monterrey and Orizaba. They made what any trained brewer of the time would have made, in Milwaukee or in Buenos Aires: a pale beer after Pilsen, a dark one after Munich and an amber one after Vienna.
+Lager took hold some twenty years later, for unromantic reasons. Rail lines from the United States brought in machinery and malt, and brewers trained in the German tradition set up in Toluca, Monterrey and Orizaba. They made what any trained brewer of the time would have made, in Milwaukee or in Buenos Aires: a pale beer after Pilsen, a dark one after Munich and an amber one after Vienna.
 
 Elsewhere the amber one was gradually dropped. In Mexico it stayed in the range, growing lighter and sweeter over the years, and was still there when beer writers came looking for survivors in the 1970s.
 
@@ -142,7 +142,7 @@ Saturday. It is softer now, and by the start of next week it would be turning to
 
 We should be frank about its habits. Most brewing yeasts are kept cool, because heat makes them produce harsh, solvent flavors. This one insists on conditions that would ruin any other beer in the building, and sulks if it does not get them. It also has a record of stopping halfway. It will work furiously for three days and then do nothing visible for two weeks, with the job plainly unfinished. Homebrewers have been known to wrap it in blankets. Pleading has no effect.
 
-If left alone, however, it returns, and then it is more thorough than any colleague. An ordinary ale yeast consumes about three-quarters of what is dissolved in the wort and leaves the rest as body and sweetness. This one takes nine-tenths or more. The resulting beer is so dry that it seems to evaporate from the tongue, and it reaches 6.5 percent on a quite modest amount of grain.
+If left alone, however, it returns, and then it is more thorough than any colleague. As brewers measure it, an ordinary ale yeast gets through about three-quarters of the malt sugars and leaves the rest as body and sweetness. This one takes nine-tenths or more. The resulting beer is so dry that it seems to evaporate from the tongue, and it reaches 6.5 percent on a quite modest amount of grain.
 
 It is also creative. Given nothing but pale malt and hops, it produces black pepper, lemon peel and something like a hayloft, so convincingly that customers ask which spices were used. Some employers do add spices. In our experience it does better work unassisted.
 
@@ -157,15 +157,15 @@ It would not suit a position in bière de garde, where the malt is expected to d
       'Pierre Celis built two breweries for the same beer, an ocean apart, and lost them both.',
     styleIds: ['witbier'],
     imageKey: 'witbier',
-    body: `As a young man, Pierre Celis used to help out at the brewery near his family’s dairy. It belonged to Louis Tomsin, and it made what Hoegaarden had made for centuries: a cloudy, pale beer of barley and raw wheat, seasoned with coriander and bitter orange peel. The village had once had dozens of such breweries. Tomsin’s was the last, and when it closed in the 1950s, white beer was extinct.
+    body: `As a young man, Pierre Celis used to help out at the brewery near his family’s farm. It belonged to Louis Tomsin, and it made what Hoegaarden had made for centuries: a cloudy, pale beer of barley and raw wheat, seasoned with coriander and bitter orange peel. The village had once had dozens of such breweries. Tomsin’s was the last, and when it closed in the 1950s, Hoegaarden’s white beer went with it.
 
-Celis delivered milk for another decade and listened to people say how much they missed it. In 1966, past forty, with some secondhand equipment and what he could remember, he went into business. He had expected to sell to the nostalgic. It was the young who came, and by the 1980s he was exporting.
+Celis delivered milk for another decade and listened to people say how much they missed it. In 1966, aged forty, with some secondhand equipment and what he could remember, he went into business. He had expected to sell to the nostalgic. It was the young who came, and by the 1980s he was exporting.
 
-In 1985 the brewery burned. He was badly underinsured, and the money to rebuild came from the makers of Stella Artois, who within a few years owned all of it. Celis was 65, an age at which he might have taken the hint.
+In 1985 the brewery burned. He lacked the insurance to rebuild, and the money came from the makers of Stella Artois, who within a few years owned all of it. Celis was 65, an age at which he might have taken the hint.
 
 He started again in Austin, Texas. The water was hard, like the water at home, and he liked to say that Texans spoke slowly enough for him to follow. Celis White appeared in 1992 and was such a success that he could not keep up, so he took on a large partner, Miller. Miller ended up with the whole brewery and closed it about the turn of the century.
 
-He died in Belgium in 2011. By then witbier was being made from Maine to Japan, and one American version, served with a slice of orange, was in nearly every bar in the country. Six years later his daughter Christine opened a brewery in Austin, having bought back the right to use her own surname.`,
+He died in Belgium in 2011. By then witbier was being made from Maine to Japan, and one American version, served with a slice of orange, was in bars all over the United States. Six years later his daughter Christine opened a brewery in Austin, having bought back the right to use her own surname.`,
   },
   {
     id: 'skunk-in-the-sun',
@@ -214,7 +214,7 @@ So look at who made it before you reply. If it is one of theirs, have it plain: 
     imageKey: 'american-wheat',
     body: `A good customer can be a terrible problem. In the mid-1980s, Kurt and Rob Widmer had a very small brewery in Portland, Oregon, and two products, an altbier and a filtered wheat beer. The Dublin Pub sold both and wanted a third. The brothers did not want to say no, and had no tank to put a third beer in.
 
-They did know that in Germany wheat beer was sold two ways, clear and cloudy. So they filled some kegs with the one they already made, skipped the filter, and called it Hefeweizen, yeast wheat. They were uneasy about it. Americans had been taught for a century that good beer was brilliantly clear, and this looked like something had gone wrong with the plumbing. The pub took the trouble to explain, one customer at a time, that it was supposed to be that way.
+They did know that in Germany wheat beer was sold two ways, clear and cloudy. So they filled some kegs with the one they already made, skipped the filter, and called it Hefeweizen, yeast wheat. They were uneasy about it. Americans had been taught for a century that good beer was brilliantly clear, and this looked like something had gone wrong with the plumbing. At first, each glass had to be served with a few words of reassurance.
 
 It turned out that a tall, glowing, opaque glass with a lemon wedge on the rim is its own advertisement. People pointed at it across the room. The stopgap became the brewery’s flagship, and was copied all over the West.
 

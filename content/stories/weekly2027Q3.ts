@@ -11,7 +11,7 @@ export const WEEKLY_2027_Q3 = [
     imageKey: 'fruit-lambic',
     body: `Schaerbeek has trams, Art Nouveau houses and some 130,000 inhabitants. It used to have cherry trees. Its growers took the crop into Brussels by donkey, and the variety that bears its name, small, very dark and mostly stone, was the one that lambic brewers wanted for kriek. Then the city grew over the orchards.
 
-Most kriek today is made with sour cherries from Poland, and is none the worse for it. But the old variety hangs on in back gardens and odd corners of the countryside, and some producers appeal each summer to anyone who has a tree. People turn up with a bucket or two. A bottle that says Schaarbeekse on it may contain the harvest of a whole neighborhood, and is priced accordingly.
+Much kriek today is made with sour cherries from Poland, and is none the worse for it. But the old variety hangs on in back gardens and odd corners of the countryside, and some producers appeal each summer to anyone who has a tree. People turn up with a bucket or two. A bottle that says Schaarbeekse on it may contain the harvest of a whole neighborhood, and is priced accordingly.
 
 The method is hardly a method at all. Whole cherries go into lambic that is already a year or so old, at 200 grams or more to the liter. The wild yeasts wake up and eat the fruit, until after some months there is little left but stones, and those give up a flavor of almond and cinnamon. The beer comes out a deep, clear red, with pink foam.
 
@@ -102,7 +102,7 @@ And if there is a special can at the back of your own refrigerator, waiting for 
     imageKey: 'belgian-blond',
     body: `People who read labels are sometimes let down by Belgium. There, after the water and the barley malt, on a bottle with an abbey on it, is plain sugar. It suggests a corner being cut, and a sticky drink. It is neither, and the reason takes one paragraph of chemistry.
 
-When malt is mashed, its starch breaks into pieces of assorted sizes. Yeast can eat the small ones. The large ones stay in the beer and make it full and filling. If you want a stronger beer and use more malt, you get more of both, so that strength and heaviness rise together. Sugar, though, is all small pieces. The yeast consumes every bit, and leaves alcohol, which is thinner than water. Replace a tenth or a fifth of the malt with it and the beer is just as strong, with less left over.
+When malt is mashed, its starch breaks into pieces of assorted sizes. Yeast can eat the small ones. The large ones stay in the beer and make it full and filling. If you want a stronger beer and use more malt, you get more of both, so that strength and heaviness rise together. Sugar, though, is all small pieces. The yeast consumes every bit, and leaves only alcohol and bubbles. Replace a tenth or a fifth of the malt with it and the beer is just as strong, with less left over.
 
 You can feel the result by putting a Belgian blond next to a German doppelbock. Both can be had at about 7 percent. The doppelbock, all malt, coats the mouth like a slice of dark bread with honey. The blond gives a brief impression of sweetness, some pear and a little spice, and then is gone. A tripel takes the same idea further. Belgian brewers prize this lightness above almost everything, and it is the reason their beers so often taste two points weaker than they are. Believe the label over your tongue.
 
@@ -118,9 +118,9 @@ The sugar need not be anything special. For pale beers it is generally the ordin
     imageKey: 'black-ipa',
     body: `The objection to black IPA is that the P stands for pale. For a few years around 2010, when the beer was briefly everywhere, this was argued over with real heat, and several replacements were put forward.
 
-Cascadian dark ale was the candidate of the Pacific Northwest, which grows the hops and felt that it had popularized the style. This was poorly received in Vermont, where Greg Noonan’s pub in Burlington had been serving such a beer in the early 1990s. British historians added that Victorian brewers had shipped heavily hopped black beer to India by the boatload, and had called it porter.
+Cascadian dark ale was the candidate of the Pacific Northwest, which grows the hops and felt that it had popularized the style. This was poorly received in Vermont, where Greg Noonan’s pub in Burlington had brewed such a beer in 1994. British historians added that Victorian brewers had shipped heavily hopped black beer to India by the boatload, and had called it porter.
 
-American-style black ale was the diplomatic solution, adopted for a time by the Brewers Association. It offended nobody and told the customer nothing, and hardly anyone was ever heard to order one.
+American-style black ale was the diplomatic solution, adopted by the Brewers Association for its competitions. It offended nobody and told the customer nothing, and hardly anyone was ever heard to order one.
 
 Hoppy porter was the skeptics’ entry, and it deserves an answer. In an American porter the roast is the subject, and you are meant to taste coffee and char. The brewer of a black IPA goes to great lengths to avoid them, using dark malt with the husk removed, or steeping it cold, or scattering it on the mash at the last moment. The aim is a beer that looks like a stout and smells like a pine forest, dry and light in body, with just a shadow of cocoa behind 50 to 90 IBU. When it tastes like a hoppy porter, it has missed.
 
@@ -154,7 +154,7 @@ So it was the person who reported the death, as it so often is. No charges will 
     imageKey: 'american-pale-ale',
     body: `Its mother was part English Fuggle and part Russian. Its father was some pollen that blew past. The seedling was picked out in 1956 at the Department of Agriculture’s plots in Corvallis, Oregon, for the unexciting virtue of resisting mildew, and was given a number.
 
-Eleven years of trials later, it was promoted to a single acre near Salem. On paper it closely resembled Hallertauer Mittelfrüh, the delicate German hop that American lager brewers imported at some expense, and the hope was that it might serve as a substitute. The brewers were not interested. For three years the crop was picked, baled and put in a warehouse.
+Its intended career was that of an understudy. American lager brewers sent to Germany for the delicate Hallertauer Mittelfrüh, and in the laboratory the two looked much alike. By 1967 it had an acre to itself, and still no customers. The brewers were content with the original.
 
 Then disease struck the German fields, prices jumped, and Coors decided to take a chance. The hop was released in 1972 under the name Cascade, and farmers planted it in earnest. At this point people began to notice what the paperwork had not shown. Hallertauer smells of hay and meadow flowers. Cascade smells like someone peeling a grapefruit in a pine wood. In a mild lager it stuck out alarmingly, and the big orders tailed off.
 
