@@ -59,7 +59,7 @@ Tripel is the next step up, stronger, drier and more bitter. An American Blonde 
     summary: 'A russet abbey ale with raisin, caramel and soft spice, drier than it smells.',
     story: `Trappist monks at Westmalle, near Antwerp, had been brewing a brown beer for decades when they strengthened the recipe in 1926. It was so widely imitated that its name, Dutch for double, became a style. The word marks a rung on a ladder of strength; nothing in it is exactly doubled.
 
-The color suggests roasted grain, but it comes largely from dark sugar syrup, which brings flavors of raisin, date and burnt caramel. Yeast adds plum, a little banana and clove. Because the sugar ferments away and the beer gains a lively sparkle in the bottle, it smells like fruitcake yet finishes light. Belgians praise such a beer as digestible, and cook beef in it.
+The color suggests roasted grain, but it comes largely from dark sugar syrup, which brings flavors of raisin, date and burnt caramel. Yeast adds plum, a little banana and clove. Because the sugar ferments away and the beer gains a lively sparkle in the bottle, it smells like fruitcake yet finishes light. Belgians pour it with dinner, and cook beef in it.
 
 Quadrupel is the same conversation in a deeper voice. Doppelbock shares the dark fruit, but is heavier on the tongue and has no spice.`,
     aliases: ['Belgian Dubbel', 'Abbey Dubbel', 'Belgian Double', 'Trappist Dubbel'],
@@ -102,7 +102,7 @@ Quadrupel is the same conversation in a deeper voice. Doppelbock shares the dark
     summary: 'Strong, golden and sparkling, with pear, pepper and a deceptively dry finish.',
     story: `It looks as innocent as a pilsner and is nearly twice as strong. In the 1930s, when strong beer was generally expected to be dark, the abbey of Westmalle marked the building of a new brewhouse with a golden one. The recipe was given more hops in the 1950s, and it has been the reference ever since.
 
-The secret is pale sugar, which raises the alcohol while keeping the body slim. Yeast supplies pear, orange and white pepper, and a second fermentation in the bottle raises a dense, rocky foam. A firm bitterness dries the finish, so the strength tends to announce itself only when you stand up. Take it slowly.
+The secret is pale sugar, which raises the alcohol while keeping the body slim. Yeast supplies pear, orange and white pepper, and a second fermentation in the bottle raises a dense, rocky foam. A firm bitterness dries the finish, so the strength is easy to underestimate. Take it slowly.
 
 Despite the names, it is no bigger Dubbel: that beer is brown and raisiny. Belgian Blond is the milder, sweeter relative, and golden strong ales such as Duvel are paler and crisper still.`,
     aliases: ['Belgian Tripel', 'Abbey Tripel', 'Belgian Triple', 'Trappist Tripel'],
@@ -192,7 +192,7 @@ It ages gracefully for years. Barley Wine is thicker, stiller and more bitter, a
     familyId: 'abbey-farmhouse',
     originCountry: 'Belgium',
     summary: 'Peppery, lemony and very dry, with a rustic edge and a champagne sparkle.',
-    story: `As the story is usually told, farms in French-speaking Belgium brewed in winter to refresh the seasonal workers of the summer harvest. Historians find the records thinner than the romance, and any such beer would have been far weaker than today’s. The modern style owes most to Brasserie Dupont in Hainaut, whose saison was a slow seller until American drinkers discovered it.
+    story: `As the story is usually told, farms in French-speaking Belgium brewed in winter to refresh the seasonal workers of the summer harvest. Treat that as a legend: the records are thin, and they show saison in cities such as Liège as well. The modern style owes most to Brasserie Dupont in Hainaut, whose saison was a slow seller until American drinkers discovered it.
 
 Its yeast is famously hungry, eating nearly every trace of sugar and leaving black pepper, lemon and a scent of hay. Add a champagne sparkle and a brisk bitterness and you have perhaps the most useful of all beers at dinner. Brewers treat the recipe loosely, adding spelt, rye, herbs or wild yeast.
 

@@ -143,7 +143,7 @@ Nut brown describes the color, and no nuts go in, yet the malt really does sugge
 Dark Mild is lighter in strength, and English Porter goes a step further into chocolate and roast. American brown ales are bigger all round, with more hops and a darker edge.`,
     aliases: ['Brown Ale', 'Nut Brown Ale', 'British Brown Ale', 'Northern English Brown'],
     closestTo: ['American Brown Ale', 'London Brown Ale', 'Imperial Brown Ale'],
-    examples: ['Newcastle Brown Ale', 'Samuel Smith’s Nut Brown Ale', 'Maxim Double Maxim'],
+    examples: ['Newcastle Brown Ale', 'Samuel Smith’s Nut Brown Ale', 'Double Maxim'],
     aromaTags: ['nuts', 'toffee', 'biscuit', 'cocoa'],
     flavorTags: ['nutty', 'caramel', 'biscuit', 'chocolate', 'toast'],
     traits: {
@@ -222,9 +222,9 @@ Think of it as English Brown Ale at a smaller scale, or English Porter with most
     familyId: 'amber-brown',
     originCountry: 'Scotland',
     summary: 'Scotland’s strong, sweet ale, thick with toffee and dried fruit.',
-    story: `The name is a bar order: heavy for the strength, wee for the little bottle it came in. Edinburgh was famous for rich, strong ales by the early 1800s and exported them widely. Scottish brewers graded their beer by its price per cask in shillings, which is why you may still see one of these labeled 90 Shilling.
+    story: `The name is usually explained as a bar order: heavy for the strength, wee for the little bottle it came in. Edinburgh was famous for rich, strong ales by the early 1800s and exported them widely. Scottish brewers graded their beer by its price per cask in shillings, which is why you may still see one of these labeled 90 Shilling.
 
-This is malt with almost nothing in its way. A long boil and a cool fermentation give deep toffee, raisin and toasted sugar, in a body you could nearly chew. Some brewers abroad add peat smoke on the theory that anything Scottish should taste like whisky, but that is no part of the tradition.
+This is malt with almost nothing in its way. A huge charge of barley and a light hand with hops give deep toffee, raisin and toasted sugar, in a body you could nearly chew. Some brewers abroad add peat smoke on the theory that anything Scottish should taste like whisky, but that is no part of the tradition.
 
 Barley Wine is more bitter and usually stronger, and Doppelbock tastes more of bread than of caramel. A plain Scottish Ale is a much lighter drink than a Scotch Ale.`,
     aliases: ['Scotch Ale', 'Strong Scotch Ale', '90 Shilling'],

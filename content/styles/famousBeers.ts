@@ -25,7 +25,7 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   'munich-helles':
     'Augustiner, Hofbräu, Spaten, Löwenbräu, Tegernseer Hell, Paulaner Münchner Hell, ' +
     'Bayreuther Hell, Camden Hells, Stiegl Goldbräu, Gösser',
-  'vienna-lager': 'Negra Modelo, Sam Adams, Brooklyn Lager, Great Lakes Eliot Ness',
+  'vienna-lager': 'Sam Adams, Brooklyn Lager, Great Lakes Eliot Ness',
   marzen: 'Spaten Oktoberfest, Samuel Adams Octoberfest',
   'munich-dunkel': 'König Ludwig Dunkel, Warsteiner Dunkel',
   schwarzbier: 'Xingu, New Belgium 1554, Asahi Black',
@@ -47,7 +47,7 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   'english-bitter':
     'Fuller’s, Sharp’s Doom Bar, Bass, Boddingtons, Old Speckled Hen, John Smith’s, Tetley’s, ' +
     'Marston’s Pedigree, Adnams Southwold, Shepherd Neame Spitfire, Bombardier, ' +
-    'St Austell Tribute, Black Sheep, Greene King Abbot Ale',
+    'St Austell Tribute, Black Sheep',
   'american-ipa':
     'BrewDog, Stone, Dogfish Head 60 Minute IPA, Ballast Point Sculpin, Cigar City Jai Alai, ' +
     'Sierra Nevada Torpedo, Sierra Nevada Celebration, Russian River Blind Pig, ' +
@@ -63,7 +63,8 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   'session-ipa':
     'Firestone Walker Easy Jack, Stone Go To IPA, Dogfish Head Slightly Mighty, ' +
     'Bell’s Light Hearted',
-  'english-ipa': 'Meantime IPA, Marston’s Old Empire',
+  'black-ipa': '21st Amendment Back in Black',
+  'english-ipa': 'Meantime IPA, Marston’s Old Empire, Worthington’s White Shield',
   'american-amber-ale': 'North Coast Red Seal, BrewDog 5AM Saint',
   'irish-red-ale': 'Murphy’s Irish Red, Franciscan Well Rebel Red, Great Lakes Conway’s',
   altbier: 'Schlüssel Alt, Frankenheim Alt, Schlösser Alt, Alaskan Amber',
@@ -94,7 +95,7 @@ export const FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
     'Ommegang Three Philosophers, Struise Pannepot, Unibroue Trois Pistoles',
   saison: 'Fantôme, Brooklyn Sorachi Ace, Hill Farmstead Arthur',
   'biere-de-garde': 'Trois Monts, Castelain, Gavroche',
-  'berliner-weisse': 'Dogfish Head Festina Pêche, Creature Comforts Athena',
+  'berliner-weisse': 'Dogfish Head Festina Pêche, Creature Comforts Athena, Schneeeule Marlene',
   gose: 'Sierra Nevada Otra Vez',
   gueuze:
     'Cantillon, Drie Fonteinen, Boon Mariage Parfait, Lindemans Cuvée René, Girardin, ' +
@@ -112,7 +113,7 @@ export const CLOSEST_FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
     'Colt 45, Olde English 800',
   'german-pils': 'Tipopils',
   'munich-helles': 'Augustiner Edelstoff, DAB, Great Lakes Dortmunder Gold',
-  'vienna-lager': 'Yuengling',
+  'vienna-lager': 'Yuengling, Negra Modelo',
   'munich-dunkel': 'Kozel Černý, Kozel Dark, U Fleků, Budvar Dark, Shiner Bock',
   doppelbock: 'Einbecker Ur-Bock, Samichlaus',
   dunkelweizen: 'Schneider Aventinus, Weihenstephaner Vitus, Erdinger Pikantus',
@@ -121,7 +122,7 @@ export const CLOSEST_FAMOUS_BEERS: Partial<Record<StyleId, string>> = {
   'american-pale-ale': 'Stone & Wood Pacific Ale, Balter XPA, Coopers Pale Ale',
   'blonde-ale':
     'Genesee Cream Ale, New Glarus Spotted Cow, Hop Back Summer Lightning, Coopers Sparkling Ale',
-  'english-bitter': 'Fuller’s ESB, Hobgoblin, De Koninck, Palm',
+  'english-bitter': 'Fuller’s ESB, Greene King Abbot Ale, Hobgoblin, De Koninck, Palm',
   'hazy-ipa': 'Deya Steady Rolling Man',
   'double-ipa': 'Pliny the Younger, Dogfish Head 120 Minute IPA, Arrogant Bastard',
   'english-ipa': 'Greene King IPA, Deuchars IPA',

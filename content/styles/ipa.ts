@@ -9,7 +9,7 @@ export const IPA_STYLES: readonly Style[] = [
     summary: 'Bold grapefruit, pine and resin, with a dry and firmly bitter finish.',
     story: `American craft brewers borrowed three letters from a faded English style and filled them with hops from the Pacific Northwest. Through the 1990s, above all in California, they stripped back the malt and pushed up Cascade, Centennial and Chinook until the beer smelled like a grapefruit grove in a pine forest. It became the best-selling kind of craft beer in the country and was copied around the world.
 
-Much of that scent comes from dry hopping, which means steeping hops in the beer after the boil. The bitterness is firm and lasting, and it fans the heat of chili rather than calming it. Hop aroma fades within months, so look for a recent date on the can.
+Much of that scent comes from dry hopping, which means steeping hops in the beer once it has cooled. The bitterness is firm and lasting, and it fans the heat of chili rather than calming it. Hop aroma fades within months, so look for a recent date on the can.
 
 Clear, dry examples are often labeled West Coast. Hazy IPA trades their bite for softness, and American Pale Ale is the same idea at lower volume.`,
     aliases: ['IPA', 'India Pale Ale', 'West Coast IPA', 'WCIPA'],
@@ -64,7 +64,7 @@ Clear, dry examples are often labeled West Coast. Hazy IPA trades their bite for
     summary: 'Cloudy, soft and juicy, bursting with mango and citrus but low on bite.',
     story: `For years a cloudy IPA was taken as a sign of careless brewing. Then word spread about Heady Topper, an unfiltered beer from a small Vermont brewpub, and by the early 2010s people were driving for hours to stand in line for cans. Breweries across New England pushed the idea further, until the beer looked like orange juice and nearly tasted like it.
 
-There is usually no fruit in it. The mango and passion fruit come from huge doses of hops such as Citra, Mosaic and Galaxy, added late so that they give up scent without much bitterness. Oats and wheat supply the haze and the pillowy texture.
+There is usually no fruit in it. The mango and passion fruit come from huge doses of hops such as Citra, Mosaic and Galaxy, added late so that they give up scent without much bitterness. Oats and wheat help build the haze and the pillowy texture.
 
 If you think you dislike IPA, try this one: it has the perfume of American IPA with little of the sting. It is often stronger than it tastes, and it is best very fresh.`,
     aliases: ['New England IPA', 'NEIPA', 'Juicy IPA', 'East Coast IPA', 'Vermont IPA'],
@@ -128,7 +128,7 @@ If you think you dislike IPA, try this one: it has the perfume of American IPA w
 
 Double is a figure of speech, and imperial means the same thing. Expect sticky resin, citrus peel and ripe tropical fruit, a long bitterness and a glow of alcohol. Many recipes include plain sugar, which ferments away completely and keeps all that strength from turning syrupy.
 
-That dryness is the line between this and Barley Wine, which is as strong or stronger but thick with malt. Barley Wine also improves in a cellar, whereas this should be opened promptly and poured small.`,
+That dryness is the line between this and Barley Wine, which is as strong or stronger but thick with malt. Barley Wine can also improve in a cellar, whereas this should be opened promptly and poured small.`,
     aliases: ['Imperial IPA', 'DIPA', 'IIPA'],
     closestTo: ['Triple IPA', 'TIPA', 'Hazy Double IPA', 'Quadruple IPA', 'Imperial Pale Ale'],
     examples: ['Russian River Pliny the Elder', 'Dogfish Head 90 Minute IPA', 'Bell’s Hopslam'],
@@ -167,9 +167,9 @@ That dryness is the line between this and Barley Wine, which is as strong or str
     familyId: 'ipa',
     originCountry: 'USA',
     summary: 'All the citrus and pine aroma of an IPA in a light, dry, lower-strength beer.',
-    story: `Sooner or later, people who love hops notice that they would also like to get something done in the afternoon. Around 2010, after years of ever stronger IPAs, American brewers began heading the other way. They borrowed a British word, session, long used for beers mild enough to suit an unhurried conversation at the pub.
+    story: `Sooner or later, people who love hops wonder whether they could have the aroma without so much alcohol. Around 2010, after years of ever stronger IPAs, American brewers began heading the other way. They borrowed a British word, session, used since the 1980s for beers mild enough to suit an unhurried conversation at the pub.
 
-It is harder to make than it sounds. Alcohol and malt give hops something to lean on, and without them a beer can taste like bitter tea. Good versions use oats, wheat or a little unfermented sugar for body, and save most of the hops for aroma. You get a full burst of citrus and pine, then a quick, dry exit.
+It is harder to make than it sounds. Alcohol and malt give hops something to lean on, and without them a beer can turn thin and scratchy. Good versions use oats, wheat or a little unfermented sugar for body, and save most of the hops for aroma. You get a full burst of citrus and pine, then a quick, dry exit.
 
 Skeptics say it is only a pale ale with a more marketable name. Taste them together: American Pale Ale has a biscuity middle that this one skips.`,
     aliases: ['Session India Pale Ale', 'India Session Ale', 'Light IPA', 'Low-Cal IPA'],
@@ -217,11 +217,7 @@ The trick is to get the color without much char. Brewers use dehusked dark malt 
 Ask which flavor arrives first. If it is roast, with a fuller body behind it, you have a hoppy American Porter. If your nose says IPA and your eyes disagree, it is this.`,
     aliases: ['Cascadian Dark Ale', 'CDA', 'American Black Ale', 'India Black Ale', 'Dark IPA'],
     closestTo: ['Imperial Black IPA'],
-    examples: [
-      'Firestone Walker Wookey Jack',
-      'Stone Sublimely Self-Righteous',
-      '21st Amendment Back in Black',
-    ],
+    examples: ['Firestone Walker Wookey Jack', 'Stone Sublimely Self-Righteous'],
     aromaTags: ['pine', 'grapefruit', 'coffee', 'cocoa'],
     flavorTags: ['pine', 'bitter', 'citrus', 'coffee', 'chocolate', 'dry'],
     traits: {
@@ -264,7 +260,7 @@ Burton’s mineral-rich water gave the beer a clean, dry bitterness. Taxes and t
 English hops speak of flowers, damp earth and marmalade, and the biscuity malt gets a real say. American IPA is brighter and more pungent, while English Bitter is the smaller everyday relation.`,
     aliases: ['British IPA', 'English India Pale Ale', 'Burton IPA', 'India Ale'],
     closestTo: [],
-    examples: ['Samuel Smith’s India Ale', 'Fuller’s Bengal Lancer', 'Worthington’s White Shield'],
+    examples: ['Samuel Smith’s India Ale', 'Fuller’s Bengal Lancer'],
     aromaTags: ['flowers', 'marmalade', 'earth', 'biscuit'],
     flavorTags: ['earthy', 'floral', 'bitter', 'biscuit', 'citrus', 'dry'],
     traits: {

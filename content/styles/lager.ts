@@ -100,7 +100,7 @@ It sits between two neighbors, a shade firmer than American Lager and clearly le
     familyId: 'lager',
     originCountry: 'Czechia',
     summary: 'Rich golden malt and spicy Saaz hops, with a firm bitterness that lands softly.',
-    story: `The citizens of Plzeň were so unhappy with their beer that in 1838, the story goes, they poured barrels of it out in front of the town hall. They built a new brewery and hired a Bavarian, Josef Groll, whose first batch in 1842 joined pale malt, local Saaz hops, very soft water and lager yeast. It came out clear and gold, and most of the beer in the world now descends from it.
+    story: `The citizens of Plzeň were so unhappy with their beer that in 1838, the story goes, they poured barrels of it out in front of the town hall. They built a new brewery and hired a Bavarian, Josef Groll, whose first batch in 1842 joined pale malt, Bohemian hops, very soft water and lager yeast. It came out clear and gold, and most of the beer in the world now descends from it.
 
 The original is richer than its imitators. There is fresh bread crust, a herbal spice from the hops and a long bitterness with no sharp edge. A trace of butter is accepted here, though brewers elsewhere call it a fault. Czech pubs serve it under a thick, wet foam that is meant to be drunk.
 
@@ -206,7 +206,7 @@ Czech Pilsner is fuller and a deeper gold. Munich Helles looks almost the same, 
     familyId: 'lager',
     originCountry: 'Germany',
     summary: 'Soft, golden and bready, with just enough hops to keep it refreshing.',
-    story: `Munich was a city of dark beer, and some of its brewers meant to keep it that way. When Spaten brought out a pale lager in 1894 to compete with pilsner, it tried the beer on faraway Hamburg before risking it at home. The traditionalists grumbled and lost. Today Helles, which simply means pale, is what fills the liter mugs under the chestnut trees.
+    story: `Munich was a city of dark beer, and some of its brewers meant to keep it that way. When Spaten brought out a pale lager in 1894 to compete with pilsner, it tried the beer on customers well to the north before risking it at home. The traditionalists grumbled and lost. Today Helles, which simply means pale, is what fills the liter mugs under the chestnut trees.
 
 It tastes like the soft middle of a fresh white loaf, with a drop of honey and a light floral lift. The malt suggests sweetness, yet the finish is clean. Nothing sticks out, and getting nothing to stick out is among the hardest jobs in brewing.
 
@@ -305,7 +305,7 @@ The flavor is lightly toasted bread with a nutty edge, and no real roast or stic
     familyId: 'lager',
     originCountry: 'Germany',
     summary: 'The amber Oktoberfest lager: deep toast and bread crust, smooth and never sticky.',
-    story: `Summer brewing was banned in Bavaria in 1553, since warm weather spoiled beer. So brewers worked hard in March, März in German, and stored a sturdy batch in cool cellars to last until fall. The amber beer that carries the name today is younger: Spaten introduced it at the Oktoberfest of 1872, and it ruled the tents for about a century.
+    story: `Summer brewing was banned in Bavaria in 1553, since warm weather spoiled beer. So brewers worked hard in March, März in German, and stored a sturdy batch in cool cellars to last until fall. The amber beer that carries the name today is younger: Munich’s Franziskaner brewery introduced it at the Oktoberfest of 1872, and it ruled the tents for about a century.
 
 Malt is the whole point. Think of the crust of a well-baked loaf, layered and toasty, with a finish dry enough to suit a plate of roast chicken. American versions often add a touch of caramel.
 
@@ -404,7 +404,7 @@ This is the one to offer a friend who claims not to like dark beer. Schwarzbier 
       'Looks like a stout and drinks like a pilsner, with a light touch of coffee and cocoa.',
     story: `Close your eyes and you might not guess the color. Schwarzbier, or black beer, is as light on its feet as many golden lagers, with only a dusting of cocoa and coffee to give it away. Brewers often use roasted malt with the husk removed, which darkens the beer without the bite of burnt grain.
 
-Its home is Thuringia and Saxony, where dark beer has been brewed for centuries. Goethe is reported to have lived on the beer of Köstritz and bread rolls when he was too ill for anything else. The style spent the Cold War as an East German specialty, then found a national audience after reunification.
+Its home is Thuringia and Saxony, where dark beer has been brewed for centuries. The best known comes from Bad Köstritz, where the brewery likes to count Goethe among its former customers. The style spent the Cold War as an East German specialty, then found a national audience after reunification.
 
 Hold it to the light and you will usually see deep ruby brown. It is drier and roastier than Munich Dunkel, and smoother and less bitter than Irish Stout, with none of a porter’s fruitiness.`,
     aliases: ['Black Lager', 'Schwarz', 'Black Pilsner'],
@@ -447,7 +447,7 @@ Hold it to the light and you will usually see deep ruby brown. It is drier and r
     summary: 'An amber lager steeped in beechwood smoke, like a campfire and cured ham over toast.',
     story: `Malt has to be dried, and for much of history that often meant an open fire, so plenty of beer tasted of smoke. When smokeless kilns arrived, nearly every brewer switched with relief. In Bamberg, in northern Bavaria, two breweries never did. Schlenkerla and Spezial still dry their own malt over burning beechwood. The tale that it all began with an accidental blaze in a monastery is only a legend.
 
-The first sip is a shock of campfire and cured ham. Keep going slowly: the palate adjusts, the smoke steps back, and a smooth, toasty amber lager appears underneath. With anything from a grill it works like a second sauce.
+The first sip is a shock of campfire and cured ham. Give it a few minutes: the nose adjusts, the smoke steps back, and a smooth, toasty amber lager appears underneath. With anything from a grill it works like a second sauce.
 
 That base beer is usually a Märzen, so tasting the two together shows exactly what the fire adds. Unlike peated whisky, it should be woody and savory, never medicinal.`,
     aliases: ['Smoked Lager', 'Rauch', 'Smoked Märzen', 'Rauchbier Märzen'],
@@ -488,7 +488,7 @@ That base beer is usually a Märzen, so tasting the two together shows exactly w
     familyId: 'lager',
     originCountry: 'Germany',
     summary: 'A strong, velvety lager full of dark bread, toffee and dried fruit.',
-    story: `Fasting friars get the credit for this one. The Paulaner order settled in Munich in the 1600s and brewed a thick, nourishing beer for Lent, when liquids did not break the fast. Legend adds that they sent a cask to Rome for approval, where it arrived so spoiled that the pope declared it a fitting penance. Their beer became known as Salvator, and rivals have ended their own names in -ator ever since.
+    story: `The Paulaner friars settled outside Munich in the 1600s and brewed a thick, sweet beer each spring for the feast of their founder. That they lived on it through the Lenten fast is a legend, as is the pope who tasted a spoiled cask and declared it a fitting penance. Their beer became known as Salvator, and since that name was trademarked in the 1890s, rivals have ended their own in -ator.
 
 Liquid bread is still the best description. It is dense with toasted crust, toffee and plum, and months of cold storage leave the alcohol as a quiet glow. Most are deep brown, though golden ones exist. The goat on many labels is a pun, since Bock also means billy goat.
 

@@ -159,7 +159,7 @@ It is softer than German Pils and less malty than Munich Helles. Just never ask 
 
 It is at its best from a cask, where it finishes fermenting in the pub cellar and is drawn up by hand pump. Served that way it is cool rather than cold, with a soft prickle in place of fizz. That leaves room for biscuit, a little toffee, orange marmalade and the hedgerow scent of English hops. Few beers fit so much flavor into so little alcohol.
 
-The ladder runs from ordinary through best to strong, often labeled ESB. English IPA climbs higher still in hops and strength, while Irish Red Ale turns the hops down.`,
+The ladder runs from ordinary through best, which the figures here describe, to strong, often labeled ESB. English IPA climbs higher still in hops and strength, while Irish Red Ale turns the hops down.`,
     aliases: [
       'Bitter',
       'Best Bitter',

@@ -179,7 +179,7 @@ That dry, bitter finish is the thing to look for, and the reason it goes so well
     serveTempMinC: 6,
     serveTempMaxC: 10,
     glass: 'nonic',
-    pairings: ['Oysters', 'Beef stew', 'Corned beef', 'Shepherd’s pie', 'Chocolate cake'],
+    pairings: ['Oysters', 'Beef stew', 'Corned beef', 'Shepherd’s pie', 'Smoked salmon'],
     nearbyStyleIds: ['oatmeal-stout', 'english-porter', 'schwarzbier', 'milk-stout'],
     imageKey: 'irish-stout',
   },
@@ -244,7 +244,7 @@ Oatmeal Stout is smooth with less sugar, and Irish Stout is bone dry by comparis
     familyId: 'porter-stout',
     originCountry: 'England',
     summary: 'A silky, rounded stout with coffee, chocolate and a nutty hint of oats.',
-    story: `Oats do for stout what they do for porridge: they make it thick and silky. Late Victorian brewers added them mainly for their healthy image, and sold the beer as a restorative for invalids. Some used so few that the oats did more for the label than for the drink. The fashion passed, and by the late 1970s the style was gone.
+    story: `Oats do for stout what they do for porridge: they make it thick and silky. Late Victorian brewers added them mainly for their healthy image, and sold the beer as a restorative for invalids. Some used so few that the oats did more for the label than for the drink. The fashion passed, and by the late 1970s the style was all but gone.
 
 A mention by the beer writer Michael Jackson caught the eye of an American importer, who asked Samuel Smith of Yorkshire to brew one again. Most modern examples trace their inspiration to that bottle.
 

@@ -23,7 +23,7 @@ Gose is a little fuller and adds salt and coriander. Gueuze is stronger, older a
       'Florida Weisse',
       'Lichtenhainer',
     ],
-    examples: ['Berliner Kindl Weisse', 'Schneeeule Marlene', 'Professor Fritz Briem 1809'],
+    examples: ['Berliner Kindl Weisse', 'Lemke Budike Weisse', 'Professor Fritz Briem 1809'],
     aromaTags: ['lemon', 'sourdough', 'green apple'],
     flavorTags: ['tart', 'citrus', 'crisp', 'bready', 'dry'],
     traits: {
@@ -107,7 +107,7 @@ The sourness is gentle and lemony, the coriander is floral, and the salt should 
     familyId: 'sour-wild',
     originCountry: 'Belgium',
     summary: 'Wild, bone-dry and sparkling, with sharp lemon, oak and barnyard funk.',
-    story: `Most brewers work hard to keep wild microbes out. Around Brussels, lambic brewers open the shutters on winter nights and let them settle into a wide, shallow pan of cooling wort. The beer then ferments in old oak for up to three years. A blender marries young and old barrels, and the sugar left in the young beer sparks a new fermentation in the bottle. That blend is gueuze.
+    story: `Nobody adds yeast to this beer. Around Brussels, lambic brewers open the shutters on winter nights and let wild microbes settle into a wide, shallow pan of cooling wort. The beer then ferments in old oak for up to three years. A blender marries young and old barrels, and the sugar left in the young beer sparks a new fermentation in the bottle. That blend is gueuze.
 
 It smells of lemon, hay and what enthusiasts fondly call horse blanket, and it tastes sharply sour and utterly dry. The hops are aged on purpose, so they preserve without adding bitterness. Give it three sips before you decide. Lovers of dry cider or natural wine often need only one.
 
@@ -159,7 +159,7 @@ Look for oude or vieille on the label, which marks the traditional, unsweetened 
     familyId: 'sour-wild',
     originCountry: 'Belgium',
     summary: 'Wild-fermented beer aged on cherries or raspberries: tart, vivid and earthy.',
-    story: `Tip whole sour cherries into a barrel of aged lambic and the wild yeast wakes up for a second meal. Months later little is left but the stones, and the beer has turned a brilliant red. This is kriek, long a specialty of the cafés around Brussels. With raspberries it is framboise, and brewers also use peaches, apricots, black currants and grapes.
+    story: `Tip whole sour cherries into a barrel of aged lambic and the wild yeast wakes up for a second meal. By the time it has finished, months later, the beer is a brilliant red. This is kriek, long a specialty of the cafés around Brussels. With raspberries it is framboise, and brewers also use peaches, apricots, black currants and grapes.
 
 Because the sugar ferments away, a traditional one tastes intensely of fruit without being sweet. It is tart and earthy, and cherry stones lend a note of almond. The color figures describe the golden beer underneath; the fruit decides what you actually see.
 
@@ -200,7 +200,7 @@ Many popular brands are sweetened with juice or syrup and taste more like desser
     serveTempMinC: 6,
     serveTempMaxC: 9,
     glass: 'flute',
-    pairings: ['Cheesecake', 'Chocolate cake', 'Roast duck', 'Brie', 'Fruit tart'],
+    pairings: ['Cheesecake', 'Chocolate cake', 'Roast duck', 'Brie', 'Vanilla ice cream'],
     nearbyStyleIds: ['gueuze', 'flanders-red', 'berliner-weisse', 'witbier'],
     imageKey: 'fruit-lambic',
   },

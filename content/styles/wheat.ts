@@ -55,7 +55,7 @@ Swirl the last inch in the bottle and pour it in for the full effect. Witbier ge
     familyId: 'wheat',
     originCountry: 'Germany',
     summary: 'Banana bread in a glass: a dark wheat beer with clove, toast and soft caramel.',
-    story: `Before pale malt became common, Bavarian wheat beer was usually brown, so this is less a variation on Hefeweizen than a portrait of its grandparent. By the middle of the twentieth century it had a reputation as a tonic for the elderly. The golden version then became fashionable and carried the dark one back onto menus with it.
+    story: `Before pale malt became common, Bavarian wheat beer was usually brown, so this is less a variation on Hefeweizen than a portrait of its grandparent. By the middle of the twentieth century it had a reputation as a drink for the elderly. The golden version then became fashionable and carried the dark one back onto menus with it.
 
 The same expressive yeast is at work, giving banana and clove, but here it meets toasted malt. The result is uncannily like banana bread, crust included. It pours a murky mahogany under a thick beige foam and feels light and lively, with nothing burnt and hardly any bitterness.
 
