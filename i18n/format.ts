@@ -1,0 +1,61 @@
+import type { Style } from '@/content/types';
+import { addLocalDays, type LocalDate } from '@/data/dates';
+import { getServingTemperatureRange, type Metric, type NumberRange } from '@/data/styleMetrics';
+
+import { t } from '.';
+
+const DATE_FORMATS = {
+  month: new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' }),
+  monthYear: new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric', timeZone: 'UTC' }),
+  day: new Intl.DateTimeFormat('en', { month: 'short', day: 'numeric', timeZone: 'UTC' }),
+  dayYear: new Intl.DateTimeFormat('en', {
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }),
+};
+
+/** Parses and formats in the same fixed zone, so a time zone change cannot shift the day. */
+export function formatDate(date: LocalDate, format: keyof typeof DATE_FORMATS): string {
+  return DATE_FORMATS[format].format(new Date(`${date}T12:00:00Z`));
+}
+
+function isSameYear(date: LocalDate, otherDate: LocalDate): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
+/** Returns "Today", "Yesterday", "Jan 3" or, in another year, "Dec 28, 2026". */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return t('common.today');
+  if (date === addLocalDays(today, -1)) return t('common.yesterday');
+  return formatDate(date, isSameYear(date, today) ? 'day' : 'dayYear');
+}
+
+/** Returns "May" or, in another year, "May 2026". */
+export function formatRelativeMonth(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, isSameYear(date, today) ? 'month' : 'monthYear');
+}
+
+export function formatRange({ min, max }: NumberRange): string {
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** Returns a range with its unit, such as "6–7.6%" or "15–25 IBU". */
+export function formatMetricRange(metric: Metric, range: NumberRange): string {
+  return t(`styles.metrics.${metric}.value`, { value: formatRange(range) });
+}
+
+export function formatServingTemperature(style: Style, unit: 'C' | 'F'): string {
+  return `${formatRange(getServingTemperatureRange(style, unit))} °${unit}`;
+}
+
+export function formatRating(rating: number | null): string {
+  return rating === null ? t('common.rating.none') : t('common.rating.value', { rating });
+}
+
+/** Joins lowercase `items` with commas and capitalizes the first. */
+export function formatList(items: readonly string[]): string {
+  const text = items.join(', ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
