@@ -1,0 +1,1 @@
+export { StyleListScreen as default } from '@/components/styles/StyleListScreen';

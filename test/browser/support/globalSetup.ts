@@ -1,0 +1,1 @@
+export { startReleaseStack as default } from '@/scripts/support/releaseStack';
