@@ -1,7 +1,7 @@
 import { STYLES } from '@/content/styles';
 import type { Recommendation } from '@/data/guide/contract';
 
-import { listConstraints, listDiets } from './filtering/constraints';
+import { isOrderUnmet, listConstraints, listDiets } from './filtering/constraints';
 import { filterStyles } from './filtering/filterStyles';
 import { readRequest } from './reading/readRequest';
 import { readPalate, scoreJournal } from './scoring/journal';
@@ -28,7 +28,7 @@ export function recommendStyles({ text, entries, styleIds }: GuideQuery): Recomm
     seedText: text,
     isUnderstood: reading.isUnderstood,
     diets: listDiets(reading),
-    concessions,
+    concessions: isOrderUnmet(reading, styles) ? [...concessions, 'the style'] : concessions,
     lacksJournal:
       reading.intents.has('next') &&
       isOpenRequest(reading) &&

@@ -20,7 +20,9 @@ const AVOIDED_MAX_MEASURE = 0.45;
 const MODERATED_MAX_MEASURE = 0.7;
 /** "Less sweet than X" allows this fraction of X's measure. */
 const LESS_RATIO = 0.62;
-const MORE_MARGIN = 0.1;
+/** "Sweeter than X" must exceed X by the margin, and reach the floor however low X is. */
+const MORE_MARGIN = 0.03;
+const MORE_FLOOR = 0.45;
 /** Absorbs floating-point error in a midpoint such as (4.2 + 4.8) / 2. */
 const EPSILON = 1e-9;
 
@@ -42,7 +44,7 @@ function requireRange(
   };
 }
 
-function constrainMetric({ metric, ...bounds }: NumericLimit): Constraint {
+export function constrainMetric({ metric, ...bounds }: NumericLimit): Constraint {
   return requireRange(
     LIMIT_DESCRIPTIONS[metric],
     (style) => getMetricMidpoint(style, metric),
@@ -52,6 +54,25 @@ function constrainMetric({ metric, ...bounds }: NumericLimit): Constraint {
 
 function listStyleIds(mentions: readonly Mention<'styles'>[]): StyleId[] {
   return [...new Set(mentions.flatMap(({ styleIds }) => styleIds))];
+}
+
+function listOrderedStyles({ styles }: Reading): Style[] {
+  return listStyleIds(styles.filter((style) => style.role !== 'beer' && isDesired(style))).map(
+    getStyle,
+  );
+}
+
+/** True when the request orders a style, as in "a stout under 4%", and its own limits exclude it. */
+export function isOrderUnmet(reading: Reading, allowedStyles: readonly Style[]): boolean {
+  const isStartingPoint =
+    reading.intents.has('different') ||
+    reading.flavors.some(({ stance }) => stance === 'more' || stance === 'less');
+  const ordered = listOrderedStyles(reading);
+  return (
+    !isStartingPoint &&
+    ordered.length > 0 &&
+    !ordered.some((style) => allowedStyles.includes(style))
+  );
 }
 
 export function measureGroup(styleIds: readonly StyleId[], qualityId: QualityId): number {
@@ -86,9 +107,7 @@ function constrainDislike({ entry, stance }: Mention<'flavor'>, reading: Reading
     return requireRange(description, measure, { max: 0.85 });
 
   // "An IPA that isn't too bitter" is judged among IPAs, none of which meets the usual limit.
-  const ordered = listStyleIds(
-    reading.styles.filter((style) => style.role !== 'beer' && isDesired(style)),
-  ).map(getStyle);
+  const ordered = listOrderedStyles(reading);
   if (ordered.length > 1 && !ordered.some(isAllowed)) {
     const mildest = Math.min(...ordered.map(measure)) + 0.13;
     return requireStyle(
@@ -116,7 +135,7 @@ function constrainFlavor(flavor: Mention<'flavor'>, reading: Reading): Constrain
     const isWithinGroup = baseline.stance !== 'baseline' && baseline.styleIds.length > 1;
     const bounds =
       flavor.stance === 'more'
-        ? { min: isWithinGroup ? value : Math.min(1, value + MORE_MARGIN) }
+        ? { min: isWithinGroup ? value : Math.min(1, Math.max(MORE_FLOOR, value + MORE_MARGIN)) }
         : { max: isWithinGroup ? value : value * LESS_RATIO };
     return [requireRange(`the ${noun}`, measure, bounds)];
   }
@@ -141,14 +160,10 @@ export function listConstraints(reading: Reading): Constraint[] {
   );
   if (intents.has('dairyFree')) excludedIds.push('milk-stout');
   const originIds = listStyleIds(origins.filter(isDesired));
-  // The strength of the ordinary style says nothing about its alcohol-free version.
-  const applicableLimits = limits.filter(
-    ({ metric }) => !intents.has('alcoholFree') || metric !== 'abv',
-  );
 
   return [
     requireStyle('your diet', ({ id }) => diets.every((diet) => DIET_PICKS[diet].includes(id))),
-    ...applicableLimits.map(constrainMetric),
+    ...limits.map(constrainMetric),
     requireStyle('the styles you ruled out', ({ id }) => !excludedIds.includes(id)),
     ...flavors.filter(isUnwanted).flatMap((flavor) => constrainFlavor(flavor, reading)),
     ...flavors.filter(isDesired).flatMap((flavor) => constrainFlavor(flavor, reading)),

@@ -1,12 +1,12 @@
 import { FOREIGN_WORDS } from '../vocabulary/grammar';
 import { isRecognizedWord } from './spelling';
 import type { Match } from './types';
-import { COMMA, createWordSet, STOP } from './words';
+import { createWordSet, isBoundary } from './words';
 
 const foreignWords = createWordSet(FOREIGN_WORDS);
 
 function isWord(text: string): boolean {
-  return text !== STOP && text !== COMMA && !/\d/.test(text);
+  return !isBoundary(text) && !/\d/.test(text);
 }
 
 /** Foreign words inside a known phrase, as in "chili con carne", do not count. */

@@ -22,19 +22,31 @@ function listVariants({ text, sense }: Term): Term[] {
   return variants;
 }
 
+function isEdible({ kind }: Sense): boolean {
+  return kind === 'flavor' || kind === 'food';
+}
+
 function buildLexicon(): Map<string, Sense[]> {
   const lexicon = new Map<string, Sense[]>([
     [STOP, [{ kind: 'cue', cue: 'stop', label: STOP }]],
     [COMMA, [{ kind: 'cue', cue: 'comma', label: COMMA }]],
   ]);
-  for (const terms of listTermTiers().flatMap((tier) => [tier, tier.flatMap(listVariants)])) {
-    const earlierPhrases = new Set(lexicon.keys());
+  const addTerms = (terms: readonly Term[], canShare: (sense: Sense, other: Sense) => boolean) => {
+    const earlierSenses = new Set([...lexicon.values()].flat());
     for (const { text, sense } of terms) {
       const phrase = splitPhrase(text).join(' ');
-      if (!phrase || earlierPhrases.has(phrase)) continue;
       const senses = lexicon.get(phrase) ?? [];
-      if (!senses.some(({ kind }) => kind === sense.kind)) lexicon.set(phrase, [...senses, sense]);
+      const isFree = senses.every(
+        (other) =>
+          other.kind !== sense.kind && (!earlierSenses.has(other) || canShare(sense, other)),
+      );
+      if (phrase && isFree) lexicon.set(phrase, [...senses, sense]);
     }
+  };
+  for (const tier of listTermTiers()) {
+    addTerms(tier, () => false);
+    // "Cherry" is listed as a flavor and "cherries" as a food, and either spelling can mean both.
+    addTerms(tier.flatMap(listVariants), (sense, other) => isEdible(sense) && isEdible(other));
   }
   return lexicon;
 }
@@ -42,25 +54,36 @@ function buildLexicon(): Map<string, Sense[]> {
 /** Every sense of every phrase, keyed by the phrase's canonical words. */
 export const LEXICON: ReadonlyMap<string, readonly Sense[]> = buildLexicon();
 
-const phrasePrefixes = new Set(
-  [...LEXICON.keys()].flatMap((phrase) =>
-    [...phrase.matchAll(/ /g)].map(({ index }) => phrase.slice(0, index)),
-  ),
-);
+type PhraseNode = { match?: Match; children?: Map<string, PhraseNode> };
+
+const phraseTrie: PhraseNode = {};
+for (const [text, senses] of LEXICON) {
+  let node = phraseTrie;
+  for (const word of text.split(' ')) {
+    const child = node.children?.get(word) ?? {};
+    (node.children ??= new Map()).set(word, child);
+    node = child;
+  }
+  node.match = { text, senses };
+}
 
 /** Splits `words` into known phrases, longest first, and single unknown words. */
 export function matchPhrases(words: readonly string[]): Match[] {
   const matches: Match[] = [];
   let start = 0;
   while (start < words.length) {
-    let phrase = words[start] ?? '';
-    let longest = { text: phrase, end: start + 1 };
-    for (let end = start + 1; end < words.length && phrasePrefixes.has(phrase); end++) {
-      phrase += ` ${words[end]}`;
-      if (LEXICON.has(phrase)) longest = { text: phrase, end: end + 1 };
+    let longest: Match | undefined;
+    let nextStart = start + 1;
+    let node: PhraseNode | undefined = phraseTrie;
+    for (let index = start; node && index < words.length; index++) {
+      node = node.children?.get(words[index] ?? '');
+      if (node?.match) {
+        longest = node.match;
+        nextStart = index + 1;
+      }
     }
-    matches.push({ text: longest.text, senses: LEXICON.get(longest.text) ?? [] });
-    start = longest.end;
+    matches.push(longest ?? { text: words[start] ?? '', senses: [] });
+    start = nextStart;
   }
   return matches;
 }

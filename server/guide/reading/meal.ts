@@ -1,10 +1,13 @@
+import pluralize from 'pluralize';
+
 import { sumBy } from '../taste/measures';
 import type { Prominence } from '../vocabulary/types';
 import { isCue } from './senses';
 import type { Food, Mention, Token } from './types';
 
 export const PROMINENCE_WEIGHTS: Record<Prominence, number> = { 1: 0.2, 2: 0.5, 3: 1 };
-const ACCOMPANIMENT_FACTOR = 0.45;
+const ACCOMPANIMENT_FACTOR = 0.6;
+const MAX_FOOD_COUNT = 8;
 const MAX_LABEL_TERM_COUNT = 3;
 
 type FoodMention = Mention<'food'>;
@@ -40,11 +43,13 @@ export function readMeal(mentions: readonly FoodMention[], tokens: readonly Toke
     const label = getDishLabel(isNamed(dish) ? dish : (mainDish ?? dish));
     return dish.map(({ entry, tokenIndex }) => {
       const factor = sidesIndex >= 0 && tokenIndex > sidesIndex ? ACCOMPANIMENT_FACTOR : 1;
-      return { label, entry, share: PROMINENCE_WEIGHTS[entry.prominence] * factor };
+      const term = pluralize.singular(tokens[tokenIndex]?.text ?? '');
+      return { term, label, entry, share: PROMINENCE_WEIGHTS[entry.prominence] * factor };
     });
   });
-  const total = sumBy(foods, ({ share }) => share);
-  return foods
-    .map((food) => ({ ...food, share: food.share / total }))
-    .sort((first, second) => second.share - first.share);
+  const mainFoods = foods
+    .sort((first, second) => second.share - first.share)
+    .slice(0, MAX_FOOD_COUNT);
+  const total = sumBy(mainFoods, ({ share }) => share);
+  return mainFoods.map((food) => ({ ...food, share: food.share / total }));
 }

@@ -32,8 +32,13 @@ const AT_MOST_SUFFIX =
   /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
 const AT_LEAST_SUFFIX =
   /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the )?least|(?:or|and) (?:more|over|above|higher|stronger|up(?:wards)?))\b)/;
-const EXCESS_SUFFIX =
-  /^ (?:is|are|was|would be) (?:way |just |a bit )?(?:too (?:much|strong|high|bitter)|out|a no)\b/;
+const COMPLAINTS = [
+  '(?:is|are|was|gets|would be) (?:way |just |a bit )?(?:too \\w+|out|a no|off limits|not for me)',
+  '(?:will |would |just )?(?:knock|wreck|floor|ruin|flatten|kill|destroy|put|give|make|leave)s? me',
+  'goes (?:straight )?to my head',
+  'and im (?:done|out|asleep|gone)',
+];
+const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
 const NEGATION =
   /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|shouldnt)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
 const DIRECT_NEGATION =
@@ -94,6 +99,8 @@ function readLimit(quantity: RegExpExecArray, text: string): NumericLimit | unde
   const endsPhrase = [PHRASE_END, AT_MOST_SUFFIX, AT_LEAST_SUFFIX].some((end) => end.test(after));
   if (!unit && (!endsPhrase || max < 3 || (!metricName && max > 12))) return undefined;
 
+  if (!metricName && /\bover at $/.test(before)) return undefined;
+
   const bounds = readBounds(max, before, after);
   if (second) {
     if (bounds) return { metric, min: Math.min(min, bounds.min), max: bounds.max };
@@ -123,7 +130,7 @@ function normalizeNumbers(text: string): string {
 function removeComparison(text: string): string {
   const comparison = BELOW.exec(text) ?? ABOVE.exec(text) ?? AT_LEAST.exec(text);
   return comparison
-    ? text.slice(0, comparison.index).replace(/\b(abv|alcohol|strength|ibus?|bitterness) $/, '')
+    ? text.slice(0, comparison.index).replace(/\bbitterness (?:no |not )?$/, '')
     : text;
 }
 

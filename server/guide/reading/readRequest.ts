@@ -3,9 +3,10 @@ import { matchPhrases } from './lexicon';
 import { readMeal } from './meal';
 import { extractNumericLimits } from './numericLimits';
 import { chooseSenses, isCue } from './senses';
-import { repairWord } from './spelling';
+import { repairWords } from './spelling';
 import { readMentions } from './stances';
-import type { Mention, Reading, Sense, Token } from './types';
+import { describeTemperatures } from './temperatures';
+import type { Mention, Reading, Sense, Stance, Token } from './types';
 import { splitText } from './words';
 
 /** Beer at or below this ABV is sold as alcohol-free, allowing for the tolerance of "about 0.5%". */
@@ -15,15 +16,26 @@ function filterByKind<Kind extends Sense['kind']>(mentions: readonly Mention[], 
   return mentions.filter((mention): mention is Mention & Mention<Kind> => mention.kind === kind);
 }
 
+/** Keeps one mention of each entry and stance, so that saying a thing twice does not double it. */
+function removeRepeats<Item extends { entry: object; stance: Stance }>(mentions: Item[]): Item[] {
+  const stancesByEntry = new Map<object, Stance[]>();
+  return mentions.filter(({ entry, stance }) => {
+    const stances = stancesByEntry.get(entry) ?? [];
+    if (stances.includes(stance)) return false;
+    stancesByEntry.set(entry, [...stances, stance]);
+    return true;
+  });
+}
+
 function readTokens(text: string): Token[] {
   const words = splitText(text);
   if (isForeignLanguage(matchPhrases(words))) return [];
-  const repairedWords = words.map(repairWord);
+  const repairedWords = repairWords(words);
   return isGibberish(repairedWords) ? [] : chooseSenses(matchPhrases(repairedWords));
 }
 
 export function readRequest(text: string): Reading {
-  const { limits, remainder } = extractNumericLimits(text);
+  const { limits, remainder } = extractNumericLimits(describeTemperatures(text));
   const tokens = readTokens(remainder);
   const mentions = readMentions(tokens);
   const affirmed = mentions.filter(({ stance }) => stance !== 'avoided');
@@ -41,10 +53,10 @@ export function readRequest(text: string): Reading {
     tokens.every(({ text: word, sense }) => sense ?? word.length <= 3);
 
   return {
-    flavors: filterByKind(mentions, 'flavor'),
+    flavors: removeRepeats(filterByKind(mentions, 'flavor')),
     foods: readMeal(filterByKind(affirmed, 'food'), tokens),
-    occasions: filterByKind(affirmed, 'occasion'),
-    drinks: filterByKind(mentions, 'drink'),
+    occasions: removeRepeats(filterByKind(affirmed, 'occasion')),
+    drinks: removeRepeats(filterByKind(mentions, 'drink')),
     styles: styleMentions.filter(({ role }) => role !== 'origin'),
     origins: styleMentions.filter(({ role }) => role === 'origin'),
     limits: attainableLimits,

@@ -1,4 +1,6 @@
 import type { Cue } from '../vocabulary/grammar';
+import type { DishTrait } from '../vocabulary/types';
+import { LEXICON } from './lexicon';
 import type { Match, Sense, Token } from './types';
 
 const CONTEXT_TOKEN_COUNT = 8;
@@ -11,6 +13,18 @@ const BEER_CUES: readonly Cue[] = [
   'more',
   'tolerance',
 ];
+
+const DISH_TRAIT_FLAVORS: Partial<Record<DishTrait, string>> = {
+  cocoa: 'chocolate',
+  caramel: 'caramel',
+  fruit: 'fruity',
+  smoke: 'smoky',
+  nut: 'nutty',
+  acid: 'tart',
+  spice: 'spicy',
+  cream: 'creamy',
+  browned: 'toasty',
+};
 
 export function isCue(sense: Sense | undefined, ...cues: readonly Cue[]): boolean {
   return sense?.kind === 'cue' && cues.includes(sense.cue);
@@ -30,27 +44,56 @@ function describesBeer({ senses }: Match): boolean {
   return senses.length === 1 && (sense?.kind === 'flavor' || sense?.kind === 'styles');
 }
 
-/** Decides from the nearest telling word in the clause whether `matches[index]` is on the plate. */
-function isInFoodContext(matches: readonly Match[], index: number): boolean {
+/** Decides from the nearest telling word whether `matches[index]` is on the plate or in the glass. */
+function findContext(
+  matches: readonly Match[],
+  index: number,
+  food: Sense,
+): 'food' | 'flavor' | undefined {
   let followsWith = false;
-  for (const match of matches.slice(Math.max(0, index - CONTEXT_TOKEN_COUNT), index).reverse()) {
-    const [sense] = match.senses;
+  const start = Math.max(0, index - CONTEXT_TOKEN_COUNT);
+  for (const match of matches.slice(start, index).reverse()) {
+    const sense = match.senses[0];
     if (isCue(sense, 'stop', 'comma')) break;
-    if (isCue(sense, 'pairing', 'meal') || isOnlyFood(match)) return true;
-    if (describesBeer(match)) return false;
+    if (isCue(sense, 'pairing', 'meal') || isOnlyFood(match)) return 'food';
+    if (describesBeer(match)) return 'flavor';
     followsWith ||= isCue(sense, 'with');
   }
-  if (followsWith) return true;
 
-  const food = findSense(matches[index], 'food');
-  if (food?.kind !== 'food') return false;
-  const nearby = matches.slice(
-    Math.max(0, index - CONTEXT_TOKEN_COUNT),
-    index + CONTEXT_TOKEN_COUNT,
+  const nearby = matches.slice(start, index + CONTEXT_TOKEN_COUNT);
+  const isFood =
+    food.kind === 'food' && food.role === 'preparation'
+      ? food.entry.traits.includes('heat') && nearby.some(isOnlyFood)
+      : followsWith ||
+        nearby.some(({ text, senses }) => text !== 'for' && isCue(senses[0], 'pairing'));
+  return isFood ? 'food' : undefined;
+}
+
+/** True in "tastes like a campfire" and "Christmas in a glass". */
+function isSimile(matches: readonly Match[], index: number): boolean {
+  const previous = matches
+    .slice(Math.max(0, index - 2), index)
+    .findLast(({ senses }) => senses.length > 0);
+  return [previous, matches[index + 1]].some(
+    (match) => isCue(match?.senses[0], 'taste') && match?.text !== 'tasting',
   );
-  if (food.role === 'preparation')
-    return food.entry.traits.includes('heat') && nearby.some(isOnlyFood);
-  return nearby.some(({ text, senses }) => text !== 'for' && isCue(senses[0], 'pairing'));
+}
+
+/** Returns the flavor that a dish stands for in a simile: brownies for chocolate. */
+function findDishFlavor(food: Sense | undefined): Sense | undefined {
+  if (food?.kind !== 'food') return undefined;
+  const [term] = food.entry.traits.flatMap((trait) => DISH_TRAIT_FLAVORS[trait] ?? []);
+  return term ? LEXICON.get(term)?.[0] : undefined;
+}
+
+/** True for "juniper" in "venison with juniper". */
+function isGarnish(matches: readonly Match[], index: number): boolean {
+  const dish = matches[index - 2];
+  return (
+    dish !== undefined &&
+    isOnlyFood(dish) &&
+    ['with', 'on', 'in'].includes(matches[index - 1]?.text ?? '')
+  );
 }
 
 function chooseSense(
@@ -64,22 +107,29 @@ function chooseSense(
   const food = findSense(match, 'food');
   const isNegated = isCue(matches[index - 1]?.senses[0], ...NEGATING_CUES);
 
+  if (isSimile(matches, index)) return findSense(match, 'flavor') ?? findDishFlavor(food) ?? first;
+  const occasion = findSense(match, 'occasion');
+  if (occasion && !food) return occasion;
+
   // A modifier of a dish, as in "bitter greens" or "bourbon glaze", says nothing about the beer.
   if ((next?.kind === 'food' || isCue(next, 'meal')) && !isNegated) {
-    const isIndependent =
-      first.kind === 'occasion' || (first.kind === 'styles' && first.role === 'style');
-    return food ?? (isIndependent ? first : undefined);
+    return food ?? (first.kind === 'styles' && first.role === 'style' ? first : undefined);
   }
-  if (isCue(next, 'taste', 'beer') || next?.kind === 'styles') return first;
-  return food && isInFoodContext(matches, index) ? food : first;
+  if (isCue(next, 'taste', 'beer') || next?.kind === 'styles')
+    return findSense(match, 'flavor') ?? first;
+  if (first.kind !== 'styles' && isGarnish(matches, index)) return food;
+  const context = food && match.senses.length > 1 ? findContext(matches, index, food) : undefined;
+  return (context && findSense(match, context)) ?? first;
 }
 
 /** Chooses one sense for each match: "chocolate" is a flavor in a stout and a food on a plate. */
 export function chooseSenses(matches: readonly Match[]): Token[] {
-  const tokens: Token[] = matches.map(({ text }) => ({ text, sense: undefined }));
   // Right to left, since the last word of a noun phrase decides what its modifiers describe.
-  for (const [index, token] of [...tokens.entries()].reverse()) {
-    token.sense = chooseSense(matches, index, tokens[index + 1]?.sense);
+  const tokens: Token[] = [];
+  let sense: Sense | undefined;
+  for (let index = matches.length - 1; index >= 0; index--) {
+    sense = chooseSense(matches, index, sense);
+    tokens.push({ text: matches[index]?.text ?? '', sense });
   }
-  return tokens;
+  return tokens.reverse();
 }

@@ -1,13 +1,21 @@
 import measureEditDistance from 'damerau-levenshtein';
 import stem from 'wink-porter2-stemmer';
 
+import { COMMON_PROPER_NOUNS } from '../vocabulary/beers';
+import { INFORMAL_WORDS } from '../vocabulary/grammar';
 import { isEnglishWord } from './dictionary';
 import { LEXICON } from './lexicon';
+import { createWordSet } from './words';
 
 const MIN_TYPO_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 const knownWords = new Set([...LEXICON.keys()].flatMap((phrase) => phrase.split(' ')));
+
+const foodWords = new Set(
+  [...LEXICON].flatMap(([phrase, [sense]]) => (sense?.kind === 'food' ? phrase.split(' ') : [])),
+);
+const otherRealWords = createWordSet(`${INFORMAL_WORDS}, ${COMMON_PROPER_NOUNS}`);
 
 const wordsByInitial = new Map<string, string[]>();
 const wordsBySound = new Map<string, string>();
@@ -49,7 +57,8 @@ function findNearestWord(typo: string): string | undefined {
   for (const word of wordsByInitial.get(typo.charAt(0)) ?? []) {
     if (word.length < MIN_TYPO_LENGTH || Math.abs(word.length - typo.length) > maxEdits) continue;
     const changedLetterCount = countMissingLetters(typo, word) + countMissingLetters(word, typo);
-    if (changedLetterCount > 2 * maxEdits) continue;
+    // One wrong letter in four is more often a name than a typo.
+    if (changedLetterCount > (typo.length === MIN_TYPO_LENGTH ? 1 : 2 * maxEdits)) continue;
     const { steps } = measureEditDistance(typo, word);
     // Ties go to a word that is a term by itself, then to one made of the same letters.
     const cost = steps + (LEXICON.has(word) ? 0 : 0.3) + changedLetterCount / 10;
@@ -59,19 +68,36 @@ function findNearestWord(typo: string): string | undefined {
 }
 
 export function isRecognizedWord(word: string): boolean {
-  return knownWords.has(word) || isEnglishWord(word);
+  return knownWords.has(word) || otherRealWords.has(word) || isEnglishWord(word);
 }
 
 /**
  * Returns the vocabulary word that `word` inflects or misspells, or else `word`. A real English
  * word is never treated as a typo.
  */
-export function repairWord(word: string): string {
+function repairWord(word: string): string {
   if (knownWords.has(word) || word.length < MIN_TYPO_LENGTH || /[^a-z]/.test(word)) return word;
   if (isEnglishWord(word)) {
     return (/(ing|ed|ness|ion)$/.test(word) && wordsByStem.get(stem(word))) || word;
   }
+  if (otherRealWords.has(word)) return word;
   const root = word.replace(/(ish|esque|like|e?y)$/, '');
   if (root.length >= MIN_TYPO_LENGTH && LEXICON.has(root)) return root;
   return wordsBySound.get(getSoundKey(word)) ?? findNearestWord(word) ?? word;
+}
+
+/** True for a food that is written as one word but was typed as two, such as "sea food". */
+function isSplitCompound(first: string, second: string): boolean {
+  const isLongEnough = first.length >= 3 && second.length >= 3;
+  return isLongEnough && foodWords.has(first + second) && !LEXICON.has(`${first} ${second}`);
+}
+
+export function repairWords(words: readonly string[]): string[] {
+  const joined: string[] = [];
+  for (const word of words) {
+    const previous = joined.at(-1) ?? '';
+    if (isSplitCompound(previous, word)) joined[joined.length - 1] = previous + word;
+    else joined.push(word);
+  }
+  return joined.map(repairWord);
 }

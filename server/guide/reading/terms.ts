@@ -6,24 +6,18 @@ import { FLAVOR_SYNONYMS } from '@/content/styles/tasteVocabulary';
 import type { Style } from '@/content/types';
 import { normalizeText } from '@/data/text';
 
+import { DRINK_ENTRIES, FLAVOR_ENTRIES, OCCASION_ENTRIES } from '../vocabulary';
 import { BEER_NICKNAMES, COMMON_PROPER_NOUNS } from '../vocabulary/beers';
-import { DRINKS } from '../vocabulary/drinks';
-import { FLAVORS } from '../vocabulary/flavors';
 import { DISHES } from '../vocabulary/foods';
 import { CUISINES } from '../vocabulary/foods/cuisines';
 import { PREPARATIONS } from '../vocabulary/foods/preparations';
 import wordnetFoods from '../vocabulary/foods/wordnetFoods.json';
 import { CUES } from '../vocabulary/grammar';
 import { INTENTS } from '../vocabulary/intents';
-import { MOODS } from '../vocabulary/moods';
-import { OCCASIONS } from '../vocabulary/occasions';
-import { SENSATIONS } from '../vocabulary/sensations';
 import { STYLE_GROUPS } from '../vocabulary/styleGroups';
 import type { FlavorEntry, TermList } from '../vocabulary/types';
-import { WEATHER } from '../vocabulary/weather';
-import { WINES } from '../vocabulary/wines';
 import { isEnglishWord } from './dictionary';
-import type { Meaning, Sense } from './types';
+import type { Meaning, Sense, Stance } from './types';
 import { splitTerms } from './words';
 
 export type Term = { text: string; sense: Sense };
@@ -44,12 +38,28 @@ function defineKeyedTerms<Key extends string>(
   return keys.flatMap((key) => defineTerms(termsByKey[key], getMeaning(key)));
 }
 
+/** Defines terms that a reason does not repeat, under the label of the entry's first word. */
+function defineParaphrases(
+  terms: TermList | undefined,
+  entry: FlavorEntry,
+  initialStance: Stance,
+): Term[] {
+  const [label] = splitTerms(entry.adjectives ?? entry.nouns);
+  return defineTerms(
+    terms,
+    { kind: 'flavor', entry, isAdjective: entry.adjectives !== undefined, initialStance },
+    label,
+  );
+}
+
 function defineFlavorTerms(entry: FlavorEntry): Term[] {
-  const [label] = splitTerms(entry.terms);
+  const meaning = { kind: 'flavor', entry, initialStance: 'wanted' } as const;
   return [
-    ...defineTerms(entry.terms, { kind: 'flavor', entry, isComplaint: false }),
-    ...defineTerms(entry.paraphrases, { kind: 'flavor', entry, isComplaint: false }, label),
-    ...defineTerms(entry.complaints, { kind: 'flavor', entry, isComplaint: true }, label),
+    ...defineTerms(entry.adjectives, { ...meaning, isAdjective: true }),
+    ...defineTerms(entry.nouns, { ...meaning, isAdjective: false }),
+    ...defineParaphrases(entry.paraphrases, entry, 'wanted'),
+    ...defineParaphrases(entry.complaints, entry, 'avoided'),
+    ...defineParaphrases(entry.scales, entry, 'tolerated'),
   ];
 }
 
@@ -74,7 +84,7 @@ function listVocabularyTerms(): Term[] {
   return [
     ...defineKeyedTerms(CUES, (cue) => ({ kind: 'cue', cue })),
     ...defineKeyedTerms(INTENTS, (intent) => ({ kind: 'intent', intent })),
-    ...[...SENSATIONS, ...FLAVORS].flatMap(defineFlavorTerms),
+    ...FLAVOR_ENTRIES.flatMap(defineFlavorTerms),
     ...STYLE_GROUPS.flatMap(({ terms, styleIds }) =>
       defineTerms(terms, { kind: 'styles', role: 'style', styleIds }),
     ),
@@ -82,10 +92,8 @@ function listVocabularyTerms(): Term[] {
       originCountry,
       ...ORIGIN_SYNONYMS[originCountry],
     ]),
-    ...[...WINES, ...DRINKS].flatMap((entry) => defineTerms(entry.terms, { kind: 'drink', entry })),
-    ...[...MOODS, ...WEATHER, ...OCCASIONS].flatMap((entry) =>
-      defineTerms(entry.terms, { kind: 'occasion', entry }),
-    ),
+    ...DRINK_ENTRIES.flatMap((entry) => defineTerms(entry.terms, { kind: 'drink', entry })),
+    ...OCCASION_ENTRIES.flatMap((entry) => defineTerms(entry.terms, { kind: 'occasion', entry })),
     ...DISHES.flatMap((entry) => defineTerms(entry.terms, { kind: 'food', role: 'dish', entry })),
     ...PREPARATIONS.flatMap((entry) =>
       defineTerms(entry.terms, { kind: 'food', role: 'preparation', entry }),
@@ -124,8 +132,8 @@ function listDistinctiveWords(beerName: string): string[] {
 
 function listFlavorSynonyms(): Term[] {
   return Object.entries(FLAVOR_SYNONYMS).flatMap(([tag, synonyms]) => {
-    const entry = [...SENSATIONS, ...FLAVORS].find(({ qualities }) => qualities[0] === tag);
-    return entry ? defineTerms(synonyms, { kind: 'flavor', entry, isComplaint: false }) : [];
+    const entry = FLAVOR_ENTRIES.find(({ qualities }) => qualities[0] === tag);
+    return entry ? defineParaphrases(synonyms, entry, 'wanted') : [];
   });
 }
 

@@ -6,7 +6,7 @@ import type { Intent } from '../vocabulary/intents';
 import type { DrinkEntry, FlavorEntry, FoodEntry, OccasionEntry } from '../vocabulary/types';
 
 export type Meaning =
-  | { kind: 'flavor'; entry: FlavorEntry; isComplaint: boolean }
+  | { kind: 'flavor'; entry: FlavorEntry; isAdjective: boolean; initialStance: Stance }
   | { kind: 'food'; entry: FoodEntry; role: 'dish' | 'preparation' | 'cuisine' }
   | { kind: 'occasion'; entry: OccasionEntry }
   | { kind: 'drink'; entry: DrinkEntry }
@@ -43,8 +43,8 @@ export type Mention<Kind extends Sense['kind'] = Sense['kind']> = Extract<Sense,
   tokenIndex: number;
 };
 
-/** `share` is the food's part in the meal. The shares of a reading add up to 1. */
-export type Food = { label: string; entry: FoodEntry; share: number };
+/** `label` names the whole dish that `term` is part of. The shares of a reading add up to 1. */
+export type Food = { term: string; label: string; entry: FoodEntry; share: number };
 
 /** Inclusive bounds. */
 export type NumericLimit = { metric: Metric; min: number; max: number };

@@ -1,11 +1,13 @@
 import { splitFoldedWords } from '@/data/text';
 
 import { FOOD_EMOJI } from '../vocabulary/emoji';
-import { CONTRACTIONS, IGNORED_WORDS, WORD_REPLACEMENTS } from '../vocabulary/grammar';
+import { IGNORED_WORDS } from '../vocabulary/grammar';
+import { WORD_REPLACEMENTS } from '../vocabulary/replacements';
 import type { TermList } from '../vocabulary/types';
 
-export const STOP = '.';
-export const COMMA = ',';
+/** Boundary markers. They are symbols, since folding removes punctuation. */
+export const STOP = '|';
+export const COMMA = '^';
 
 export function splitTerms(terms: TermList = ''): string[] {
   return terms
@@ -19,41 +21,45 @@ export function createWordSet(terms: TermList): Set<string> {
 }
 
 const ignoredWords = createWordSet(IGNORED_WORDS);
-const contractions = new Map(Object.entries(CONTRACTIONS));
 const replacements = new Map(
-  Object.entries(WORD_REPLACEMENTS).map(([word, phrase]) => [word, splitFoldedWords(phrase)]),
+  Object.entries(WORD_REPLACEMENTS).map(([phrase, reading]) => [phrase, splitFoldedWords(reading)]),
+);
+const pairStarts = new Set(
+  [...replacements.keys()].flatMap((phrase) => phrase.split(' ').slice(0, -1)),
 );
 
 /** Returns the canonical words of `phrase`. Vocabulary terms and requests both go through it. */
 export function splitPhrase(phrase: string): string[] {
   const words: string[] = [];
+  let previous = '';
   for (const word of splitFoldedWords(phrase.replace(/[&+]/g, ' and '))) {
     if (ignoredWords.has(word)) continue;
-    const contraction = word === 'not' && contractions.get(words.at(-1) ?? '');
-    if (contraction) words[words.length - 1] = contraction;
-    else words.push(...(replacements.get(word) ?? [word]));
+    const pairReading = pairStarts.has(previous)
+      ? replacements.get(`${previous} ${word}`)
+      : undefined;
+    if (pairReading) words.pop();
+    const reading = pairReading ?? replacements.get(word);
+    if (reading) words.push(...reading);
+    else words.push(word);
+    previous = word;
   }
   return words;
 }
 
+export function isBoundary(word: string | undefined): boolean {
+  return word === STOP || word === COMMA;
+}
+
 /** Returns the canonical words of `text`, with `COMMA` after a clause and `STOP` after a sentence. */
 export function splitText(text: string): string[] {
-  const sentences = text
-    .replace(/\bw\/o\b/gi, 'without')
-    .replace(/\bw\//gi, 'with ')
-    .replace(/\b(st|dr|mt)\./gi, '$1 ')
-    .replace(/\//g, ' or ')
-    .replace(/[\p{Extended_Pictographic}\p{Sk}\ufe0f\u200d~=|<>]/gu, (symbol) =>
-      '`´'.includes(symbol) ? symbol : ` ${FOOD_EMOJI[symbol] ?? ''} `,
-    )
-    .split(/[.!?;…\n]+/);
-  const words: string[] = [];
-  for (const sentence of sentences) {
-    for (const clause of sentence.split(/[,:()–—]|\s-+\s/)) {
-      const clauseWords = splitPhrase(clause);
-      if (clauseWords.length > 0) words.push(...clauseWords, COMMA);
-    }
-    if (words.length > 0) words[words.length - 1] = STOP;
-  }
-  return words;
+  const marked = text
+    .replace(/\bw\/(o\b)?/gi, (_match, isNegated?: string) => (isNegated ? 'without' : 'with '))
+    .replace(/\b(st|dr|mt|[jw])\./gi, '$1 ')
+    .replaceAll('/', ' or ')
+    .replace(/[^\P{S}+`´]|\ufe0f|\u200d/gu, (symbol) => ` ${FOOD_EMOJI[symbol] ?? ''} `)
+    .replace(/[.!?;…\n]+/g, ` ${STOP} `)
+    .replace(/[,:()–—]| -+ /g, ` ${COMMA} `);
+  return splitPhrase(marked).filter(
+    (word, index, words) => !(isBoundary(word) && isBoundary(words[index - 1])),
+  );
 }

@@ -27,9 +27,9 @@ export type Palate = {
 };
 
 /** A description counts by the rating beside it. "Too sweet" is a complaint at any rating. */
-function getOpinion({ stance, isComplaint }: Mention<'flavor'>, rating: number): number {
+function getOpinion({ stance, initialStance }: Mention<'flavor'>, rating: number): number {
   if (stance === 'moderated') return -1;
-  if (stance === 'avoided') return isComplaint || rating >= LIKED_RATING ? -1 : 0;
+  if (stance === 'avoided') return initialStance === 'avoided' || rating >= LIKED_RATING ? -1 : 0;
   if (stance === 'more') return 0.5;
   if (stance !== 'wanted') return 0;
   if (rating >= LIKED_RATING) return 0.5;
@@ -104,9 +104,10 @@ export function scoreJournal(
   const { intents } = reading;
   const weight = isOpenRequest(reading) ? LEAD_POINTS : TILT_POINTS;
   const evidence = [scoreRatings(style, ratedStyles), ...scoreOpinions(style, opinions)];
-  if (ratedStyles.length > 0 && (intents.has('next') || intents.has('different'))) {
+  const seeksNovelty = intents.has('different') || intents.has('untried');
+  if (ratedStyles.length > 0 && (intents.has('next') || seeksNovelty)) {
     const isLogged = ratedStyles.some((rated) => rated.style === style);
-    const loggedPoints = intents.has('different') ? -3 : -0.6;
+    const loggedPoints = seeksNovelty ? -3 : -0.6;
     evidence.push(isLogged ? { points: loggedPoints } : { topic: 'journalUntried', points: 0.01 });
   }
   for (const item of evidence) item.points *= weight;

@@ -4,6 +4,7 @@ import { findBaseline, measureGroup } from '../filtering/constraints';
 import { isDesired, isUnwanted } from '../reading/stances';
 import type { Mention, Reading } from '../reading/types';
 import { formatList, formatMetric } from '../speaking/format';
+import { getComparative } from '../taste/comparatives';
 import { sumBy } from '../taste/measures';
 import { hasQuality, QUALITIES, type QualityId } from '../taste/qualities';
 import { scoreRank } from './rank';
@@ -11,32 +12,17 @@ import type { Evidence } from './types';
 
 const QUALITY_POINTS = 9;
 const PICK_POINTS = 4;
+const ENFORCED_FACTOR = 0.4;
 const DISLIKE_POINTS = -3;
 const MAX_ECHOED_WORD_COUNT = 3;
 const MAX_RESTRAINED_MEASURE = 0.45;
 
-/** Completes "it's ... than", for more and for less of a quality, where its noun would be clumsy. */
-const COMPARATIVES: Partial<Record<QualityId, [more: string, less: string]>> = {
-  strong: ['stronger', 'lower in alcohol'],
-  lowAlcohol: ['lower in alcohol', 'stronger'],
-  light: ['lighter', 'fuller'],
-  heavy: ['richer', 'lighter'],
-  dark: ['darker', 'paler'],
-  pale: ['paler', 'deeper in color'],
-  sweet: ['sweeter', 'drier'],
-  dry: ['drier', 'rounder'],
-  bitter: ['more bitter', 'less bitter'],
-  hoppy: ['hoppier', 'easier on the hops'],
-  malty: ['maltier', 'less malty'],
-  fruity: ['fruitier', 'less fruity'],
-  smooth: ['smoother', 'sharper'],
-  crisp: ['crisper', 'softer'],
-  bold: ['bolder', 'gentler'],
-  flavorful: ['fuller in flavor', 'quieter'],
-  fizzy: ['livelier', 'less fizzy'],
-};
-
 type Flavor = Mention<'flavor'>;
+
+/** Once the filter has enforced "dark" or "strong", a dish decides among the styles that are left. */
+function getFactor({ entry }: Flavor, { foods }: Reading): number {
+  return foods.length > 0 && QUALITIES[entry.qualities[0]].isDelivered ? ENFORCED_FACTOR : 1;
+}
 
 function scoreDesire(style: Style, { entry }: Flavor): number {
   const [mainId, ...otherIds] = entry.qualities;
@@ -46,12 +32,26 @@ function scoreDesire(style: Style, { entry }: Flavor): number {
   return QUALITY_POINTS * fit + PICK_POINTS * scoreRank(entry.picks, style.id);
 }
 
+/** Returns a noun phrase, such as "something dark and smooth with chocolate". */
+function formatFlavors(flavors: readonly Flavor[]): string {
+  const formatLabels = (isAdjective: boolean) =>
+    formatList([
+      ...new Set(
+        flavors.filter((flavor) => flavor.isAdjective === isAdjective).map(({ label }) => label),
+      ),
+    ]);
+  const adjectives = formatLabels(true);
+  return [adjectives && `something ${adjectives}`, formatLabels(false)]
+    .filter(Boolean)
+    .join(' with ');
+}
+
 function describeDesires(style: Style, desires: readonly Flavor[]): Omit<Evidence, 'points'> {
   const met = desires.filter(({ entry }) => hasQuality(style, entry.qualities[0]));
-  const labels = [...new Set(met.map(({ label }) => label))].slice(0, MAX_ECHOED_WORD_COUNT);
-  if (labels.length > 0) return { topic: 'flavor', subject: formatList(labels) };
+  if (met.length > 0)
+    return { topic: 'flavor', subject: formatFlavors(met.slice(0, MAX_ECHOED_WORD_COUNT)) };
   const nearby = desires.find(({ entry }) => entry.picks.includes(style.id));
-  return nearby ? { topic: 'flavorNearby', subject: nearby.label } : {};
+  return nearby ? { topic: 'flavorNearby', subject: formatFlavors([nearby]) } : {};
 }
 
 function describeDislike(style: Style, qualityId: QualityId): Evidence[] {
@@ -75,26 +75,25 @@ function describeComparison(
   baseline: Mention<'styles'>,
 ): Evidence[] {
   const [qualityId] = entry.qualities;
-  const { adjective, measure } = QUALITIES[qualityId];
+  const { measure } = QUALITIES[qualityId];
   const difference = measure(style) - measureGroup(baseline.styleIds, qualityId);
   if (
     baseline.styleIds.includes(style.id) ||
     (stance === 'more' ? difference <= 0 : difference >= 0)
   )
     return [];
-  const [more, less] = COMPARATIVES[qualityId] ?? [`more ${adjective}`, `less ${adjective}`];
   return [
     {
       topic: 'comparison',
       subject: formatBaseline(baseline),
-      detail: stance === 'more' ? more : less,
+      detail: getComparative(qualityId, stance === 'more' ? 'more' : 'less'),
       points: 0.02,
     },
   ];
 }
 
 export function formatBaseline({ role, label }: Mention<'styles'>): string {
-  return role === 'beer' ? label : `your average ${label}`;
+  return role === 'beer' ? label : `a typical ${label}`;
 }
 
 export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
@@ -108,7 +107,7 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
   const evidence: Evidence[] = [
     {
       ...describeDesires(style, desires),
-      points: sumBy(desires, (flavor) => scoreDesire(style, flavor)),
+      points: sumBy(desires, (flavor) => getFactor(flavor, reading) * scoreDesire(style, flavor)),
     },
   ];
   for (const flavor of reading.flavors) {

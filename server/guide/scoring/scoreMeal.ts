@@ -3,47 +3,72 @@ import type { Style } from '@/content/types';
 
 import { readRequest } from '../reading/readRequest';
 import type { Food } from '../reading/types';
-import { rescale, sumBy } from '../taste/measures';
-import { measureIntensity } from '../taste/qualities';
+import { splitTerms } from '../reading/words';
+import { precompute, rescale, sumBy } from '../taste/measures';
+import { QUALITIES } from '../taste/qualities';
+import { CLASSIC_PAIRINGS } from '../vocabulary/classicPairings';
+import type { DishTrait } from '../vocabulary/types';
 import { PAIRING_CLASHES, PAIRING_RULES, type PairingRuleId } from './pairingRules';
 import { scoreRank } from './rank';
 import type { Evidence } from './types';
 
-const ESTABLISHED_PAIRING_POINTS = 12;
-const CATALOG_PAIRING_POINTS = 0.8;
+const PICK_POINTS = 12;
+const CLASSIC_PAIRING_POINTS = 9;
+const CATALOG_PAIRING_POINTS = 2;
+const SPECIFIC_DISH_FACTOR = 1.4;
 const WEIGHT_MISMATCH_POINTS = -3;
 const MAX_MATCHED_WEIGHT_GAP = 0.2;
 /** Several rules for one plate overlap, so together they count for no more than this. */
 const MAX_RULE_POINTS = 1.5;
 
-const RULE_IDS = Object.keys(PAIRING_RULES) as PairingRuleId[];
+const getRules = precompute((style) =>
+  (Object.keys(PAIRING_RULES) as PairingRuleId[])
+    .map((topic) => ({ topic, ...PAIRING_RULES[topic] }))
+    .filter(({ appliesTo }) => appliesTo(style)),
+);
+const getClashes = precompute((style) =>
+  PAIRING_CLASHES.filter(({ appliesTo }) => appliesTo(style)),
+);
 
-const catalogPairings = new Map(
-  STYLES.map((style) => [
-    style.id,
-    new Set(style.pairings.map((pairing) => readRequest(`with ${pairing}`).foods[0]?.entry)),
+function readDishTerms(dish: string): string[] {
+  return readRequest(`eating ${dish}`).foods.map(({ term }) => term);
+}
+
+const classicDishesByStyle = new Map(
+  STYLES.map(({ id, pairings }) => [
+    id,
+    [
+      ...splitTerms(CLASSIC_PAIRINGS[id]).map((dish) => ({
+        terms: readDishTerms(dish),
+        points: CLASSIC_PAIRING_POINTS,
+      })),
+      ...pairings.map((dish) => ({ terms: readDishTerms(dish), points: CATALOG_PAIRING_POINTS })),
+    ],
   ]),
 );
 
+/** A classic dish counts when the meal has all of its terms, by how much of the meal they are. */
+function scoreClassicPairing(style: Style, foods: readonly Food[]): number {
+  const scores = (classicDishesByStyle.get(style.id) ?? []).map(({ terms, points }) => {
+    if (!terms.every((term) => foods.some((food) => food.term === term))) return 0;
+    const coverage = sumBy(foods, ({ term, share }) => (terms.includes(term) ? share : 0));
+    return points * coverage ** 2 * (terms.length > 1 ? SPECIFIC_DISH_FACTOR : 1);
+  });
+  return Math.max(0, ...scores);
+}
+
 function scoreFood(style: Style, { label, entry, share }: Food): Evidence[] {
-  const isApplicable = ({ trait, appliesTo }: (typeof PAIRING_CLASHES)[number]) =>
-    entry.traits.includes(trait) && appliesTo(style);
-  const ruleIds = RULE_IDS.filter((ruleId) => isApplicable(PAIRING_RULES[ruleId]));
-  const ruleScale = Math.min(
-    1,
-    MAX_RULE_POINTS / sumBy(ruleIds, (ruleId) => PAIRING_RULES[ruleId].points),
-  );
-  const pairingPoints =
-    ESTABLISHED_PAIRING_POINTS * scoreRank(entry.picks, style.id) +
-    (catalogPairings.get(style.id)?.has(entry) ? CATALOG_PAIRING_POINTS : 0);
+  const isRelevant = ({ trait }: { trait: DishTrait }) => entry.traits.includes(trait);
+  const rules = getRules(style).filter(isRelevant);
+  const ruleShare = share * Math.min(1, MAX_RULE_POINTS / sumBy(rules, ({ points }) => points));
   return [
-    { topic: 'dish', subject: label, points: share * pairingPoints },
-    ...ruleIds.map((topic) => ({
-      topic,
+    {
+      topic: 'dish',
       subject: label,
-      points: share * ruleScale * PAIRING_RULES[topic].points,
-    })),
-    { points: share * sumBy(PAIRING_CLASHES.filter(isApplicable), ({ points }) => points) },
+      points: share * PICK_POINTS * scoreRank(entry.picks, style.id),
+    },
+    { points: share * sumBy(getClashes(style).filter(isRelevant), ({ points }) => points) },
+    ...rules.map(({ topic, points }) => ({ topic, subject: label, points: ruleShare * points })),
   ];
 }
 
@@ -51,9 +76,12 @@ export function scoreMeal(style: Style, foods: readonly Food[]): Evidence[] {
   const [mainFood] = foods;
   if (!mainFood) return [];
   const mealWeight = sumBy(foods, ({ entry, share }) => entry.weight * share);
-  const gap = Math.abs(rescale(mealWeight, 0.5, 6) - measureIntensity(style));
+  const gap = Math.abs(rescale(mealWeight, 0.5, 6) - QUALITIES.bold.measure(style));
   const evidence = foods.flatMap((food) => scoreFood(style, food));
-  evidence.push({ points: WEIGHT_MISMATCH_POINTS * gap });
+  evidence.push(
+    { topic: 'dish', subject: mainFood.label, points: scoreClassicPairing(style, foods) },
+    { points: WEIGHT_MISMATCH_POINTS * gap },
+  );
   if (gap <= MAX_MATCHED_WEIGHT_GAP)
     evidence.push({ topic: 'dishWeight', subject: mainFood.label, points: 0.05 });
   return evidence;

@@ -1,6 +1,7 @@
 import type { Origin } from '@/content/origins';
 import type { Style } from '@/content/types';
 
+import { constrainMetric } from '../filtering/constraints';
 import { PROMINENCE_WEIGHTS } from '../reading/meal';
 import { isDesired, isUnwanted } from '../reading/stances';
 import type { Mention, Reading } from '../reading/types';
@@ -19,6 +20,9 @@ const QUALITY_POINTS = 4;
 const NAMED_STYLE_POINTS = 8;
 const SIMILARITY_POINTS = 10;
 const DISLIKED_SIMILARITY_POINTS = -3;
+/** Smoke, sourness and strength need a reason, so they lose every tie. */
+const ACQUIRED_TASTE_POINTS = -1;
+const STRENGTH_POINTS = -1;
 const HOUSE_POINTS = 3;
 /** The part of its weight that an occasion keeps beside a dish, a flavor or a drink. */
 const BACKGROUND_FACTOR = 0.3;
@@ -36,28 +40,45 @@ function scoreProfile(style: Style, { qualities, picks }: DrinkEntry | OccasionE
   return PICK_POINTS * scoreRank(picks, style.id) + QUALITY_POINTS * fit;
 }
 
-function describeSharedQualities(
-  style: Style,
-  { qualities }: DrinkEntry | OccasionEntry,
-  form: 'noun' | 'adjective',
-): string {
-  const shared = qualities.filter((qualityId) => hasQuality(style, qualityId));
-  return formatList(shared.slice(0, 2).map((qualityId) => QUALITIES[qualityId][form]));
+function listSharedQualities(style: Style, { qualities }: DrinkEntry | OccasionEntry) {
+  return qualities
+    .filter((qualityId) => hasQuality(style, qualityId))
+    .map((qualityId) => QUALITIES[qualityId]);
 }
 
 function scoreOccasion(style: Style, { entry }: Mention<'occasion'>, factor: number): Evidence {
-  const detail = describeSharedQualities(style, entry, 'adjective');
   const points = factor * PROMINENCE_WEIGHTS[entry.prominence] * scoreProfile(style, entry);
-  if (detail) return { topic: 'occasion', subject: entry.setting, detail, points };
-  return entry.picks.includes(style.id)
-    ? { topic: 'occasionPick', subject: entry.setting, points }
-    : { points };
+  const detail = listSharedQualities(style, entry)[0]?.adjective;
+  const isPick = entry.picks.includes(style.id);
+  const isIncidental = entry.prominence === 1 && factor < 1;
+  if (isIncidental || !(detail || isPick)) return { points };
+  const lines = isPick ? entry.lines : undefined;
+  return {
+    topic: detail ? 'occasion' : 'occasionPick',
+    subject: entry.setting,
+    detail,
+    lines,
+    points,
+  };
+}
+
+function scoreOccasions(style: Style, reading: Reading): Evidence[] {
+  const topProminence = Math.max(...reading.occasions.map(({ entry }) => entry.prominence));
+  const hasTaste = namesTaste(reading);
+  return reading.occasions.map((occasion) => {
+    const isBackground = hasTaste || (occasion.entry.prominence === 1 && topProminence > 1);
+    return scoreOccasion(style, occasion, isBackground ? BACKGROUND_FACTOR : 1);
+  });
 }
 
 function scoreDrink(style: Style, drink: Mention<'drink'>): Evidence {
   const points = scoreProfile(style, drink.entry);
   if (isUnwanted(drink)) return { points: -points / 2 };
-  const detail = describeSharedQualities(style, drink.entry, 'noun');
+  const detail = formatList(
+    listSharedQualities(style, drink.entry)
+      .slice(0, 2)
+      .map(({ noun }) => noun),
+  );
   if (detail) return { topic: 'drink', subject: drink.label, detail, points };
   return drink.entry.picks.includes(style.id)
     ? { topic: 'drinkPick', subject: drink.label, points }
@@ -70,7 +91,9 @@ function scoreNamedStyles(
   { intents }: Reading,
 ): Evidence {
   const { styleIds, role, label, stance } = mention;
-  const similarity = Math.max(...styleIds.map((styleId) => getSimilarity(styleId, style.id)));
+  const similarities = styleIds.map((styleId) => getSimilarity(styleId, style.id));
+  // The most typical style of a group counts as much as the nearest one.
+  const similarity = ((similarities[0] ?? 0) + Math.max(...similarities)) / 2;
   if (isUnwanted(mention)) return { points: DISLIKED_SIMILARITY_POINTS * similarity };
   const factor = stance === 'tolerated' ? BACKGROUND_FACTOR : 1;
 
@@ -80,8 +103,7 @@ function scoreNamedStyles(
       ? { topic: 'neighbor', subject: formatBaseline(mention), points }
       : { points };
   }
-  // Someone who names one beer and asks what else is still served by the rest of its style.
-  if (role !== 'beer' && intents.has('different')) return { points: 0 };
+  if (intents.has('different')) return { points: 0 };
   const bonus = role === 'beer' ? 0 : NAMED_STYLE_POINTS + 4 * scoreRank(styleIds, style.id);
   return {
     topic: NAMED_STYLE_TOPICS[role],
@@ -109,18 +131,21 @@ export function isOpenRequest(reading: Reading): boolean {
 }
 
 export function scoreRequest(style: Style, reading: Reading): Evidence[] {
-  const occasionFactor = namesTaste(reading) ? BACKGROUND_FACTOR : 1;
   const evidence: Evidence[] = [
+    { points: ACQUIRED_TASTE_POINTS * QUALITIES.unusual.measure(style) },
+    { points: STRENGTH_POINTS * QUALITIES.strong.measure(style) },
     ...scoreMeal(style, reading.foods),
     ...scoreFlavors(style, reading),
     ...reading.drinks.map((drink) => scoreDrink(style, drink)),
     ...reading.styles.map((mention) => scoreNamedStyles(style, mention, reading)),
-    ...reading.occasions.map((occasion) => scoreOccasion(style, occasion, occasionFactor)),
-    ...reading.limits.map(({ metric }): Evidence => ({
-      topic: 'limit',
-      detail: formatMetric(style, metric),
-      points: 0.03,
-    })),
+    ...scoreOccasions(style, reading),
+    ...reading.limits
+      .filter((limit) => constrainMetric(limit).measureViolation(style) === 0)
+      .map(({ metric }): Evidence => ({
+        topic: 'limit',
+        detail: formatMetric(style, metric),
+        points: 0.03,
+      })),
   ];
   if (reading.origins.some((origin) => isDesired(origin) && origin.styleIds.includes(style.id))) {
     evidence.push({ topic: 'origin', subject: formatOrigin(style.originCountry), points: 0.02 });

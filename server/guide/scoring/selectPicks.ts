@@ -3,19 +3,31 @@ import { GUIDE_LIMITS } from '@/data/guide/contract';
 import { getSimilarity, rescale } from '../taste/measures';
 import type { ScoredStyle } from './types';
 
-/** The part of the top score that a near twin of an earlier pick loses. */
-const TWIN_PENALTY = 0.12;
+/** The parts of its score that a style loses as a near twin, and as a relative, of an earlier pick. */
+const TWIN_PENALTY = 0.15;
+const SAME_FAMILY_PENALTY = 0.15;
+/** A style below this part of the top score would only be padding. */
+const MIN_SCORE_RATIO = 0.25;
+/** Below this top score nothing in particular was asked for, and any allowed style will do. */
+const MIN_DECISIVE_SCORE = 3.5;
+
+function measureOverlap({ style: picked }: ScoredStyle, { style }: ScoredStyle): number {
+  const twinPenalty = TWIN_PENALTY * rescale(getSimilarity(picked.id, style.id), 0.55, 0.9);
+  return twinPenalty + (picked.familyId === style.familyId ? SAME_FAMILY_PENALTY : 0);
+}
 
 /** Takes the best style, then the best of the rest after a penalty for resembling earlier picks. */
 export function selectPicks(scoredStyles: readonly ScoredStyle[]): ScoredStyle[] {
-  const remaining = [...scoredStyles];
+  const topScore = Math.max(...scoredStyles.map(({ score }) => score));
+  const remaining = scoredStyles.filter(
+    ({ score }) => topScore < MIN_DECISIVE_SCORE || score >= MIN_SCORE_RATIO * topScore,
+  );
   const picks: ScoredStyle[] = [];
-  const getAdjustedScore = ({ style, score }: ScoredStyle) => {
-    const similarity = Math.max(0, ...picks.map((pick) => getSimilarity(pick.style.id, style.id)));
-    return score - TWIN_PENALTY * Math.abs(picks[0]?.score ?? 0) * rescale(similarity, 0.55, 0.9);
-  };
   while (picks.length < GUIDE_LIMITS.recommendationCount && remaining.length > 0) {
-    const scores = remaining.map(getAdjustedScore);
+    const scores = remaining.map((candidate) => {
+      const overlap = Math.max(0, ...picks.map((pick) => measureOverlap(pick, candidate)));
+      return candidate.score - overlap * Math.abs(candidate.score);
+    });
     picks.push(...remaining.splice(scores.indexOf(Math.max(...scores)), 1));
   }
   return picks;

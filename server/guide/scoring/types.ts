@@ -38,6 +38,8 @@ export type Evidence = {
   subject?: string;
   /** A fact about the style that supports the evidence. */
   detail?: string;
+  /** Sentences from the vocabulary, which are preferred to the topic's general phrasings. */
+  lines?: readonly string[];
 };
 
 export type ScoredStyle = { style: Style; score: number; evidence: readonly Evidence[] };

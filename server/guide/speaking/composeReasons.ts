@@ -1,14 +1,20 @@
-import { crc32 } from 'node:zlib';
+import { createHash } from 'node:crypto';
 
 import type { Style } from '@/content/types';
 import type { Recommendation } from '@/data/guide/contract';
 
 import { PAIRING_RULES } from '../scoring/pairingRules';
 import type { Evidence, ScoredStyle, Topic } from '../scoring/types';
+import { findContrast, getComparative } from '../taste/comparatives';
 import { fillPhrasing } from './format';
 import { listNotices, type Situation } from './notices';
 import { PAIRING_PHRASINGS } from './pairingPhrasings';
-import { FIRST_PICK_PHRASINGS, LATER_PICK_PHRASINGS, REQUEST_PHRASINGS } from './requestPhrasings';
+import {
+  CONTRAST_PHRASINGS,
+  FIRST_PICK_PHRASINGS,
+  LATER_PICK_PHRASINGS,
+  REQUEST_PHRASINGS,
+} from './requestPhrasings';
 import { STYLE_ASIDES } from './styleAsides';
 import { TASTE_LINES } from './tasteLines';
 import type { SentencePlan } from './types';
@@ -17,18 +23,41 @@ const MAX_SENTENCE_COUNT = 3;
 /** Below this, a rule concerns a garnish and would misdescribe the dish that it names. */
 const MIN_RULE_POINTS = 0.12;
 
+/** The cheapest wording is chosen. Each word that the reason has already used costs 1. */
+const REPEATED_OPENING_COST = 40;
+const REPEATED_PHRASING_COST = 20;
+const GENERAL_PHRASING_COST = 3;
+
 const PHRASINGS: Record<Topic, readonly string[]> = { ...REQUEST_PHRASINGS, ...PAIRING_PHRASINGS };
+
+/** Topics that mostly repeat the request, which an answer should not do three times. */
+const ECHOING_TOPICS: readonly Topic[] = [
+  'flavor',
+  'occasion',
+  'occasionPick',
+  'orderedStyle',
+  'house',
+];
 
 type Remark = Evidence & { topic: Topic };
 
 /** What the answer has said so far, so that its reasons do not repeat one another. */
-type History = { topics: Set<Topic>; phrasings: Set<string>; openings: Set<string> };
+type History = {
+  firstStyle: Style;
+  topics: Set<Topic>;
+  phrasings: Set<string>;
+  openings: Set<string>;
+};
 
-function isSpeakable(evidence: Evidence, { concessions, diets }: Situation): evidence is Remark {
+/** Returns a number from 0 up to 1 that depends only on `text`. */
+function hashToFraction(text: string): number {
+  return createHash('sha256').update(text).digest().readUInt16BE() / 2 ** 16;
+}
+
+function isSpeakable(evidence: Evidence, { diets }: Situation): evidence is Remark {
   const { topic, points } = evidence;
   if (!topic || points <= 0) return false;
-  if (topic === 'limit' || topic === 'strength')
-    return !diets.includes('alcoholFree') && (topic === 'strength' || concessions.length === 0);
+  if (topic === 'limit' || topic === 'strength') return !diets.includes('alcoholFree');
   return !(topic in PAIRING_RULES) || points >= MIN_RULE_POINTS;
 }
 
@@ -46,7 +75,7 @@ function planRemarks(
   rank: number,
   situation: Situation,
   history: History,
-): SentencePlan[] {
+): (SentencePlan & Remark)[] {
   const remarks = evidence
     .filter((item) => isSpeakable(item, situation))
     .sort((first, second) => getPriority(second, history) - getPriority(first, history));
@@ -62,11 +91,22 @@ function planRemarks(
   const rankedPhrasings: Partial<Record<Topic, readonly string[]>> =
     rank === 0 ? FIRST_PICK_PHRASINGS : LATER_PICK_PHRASINGS;
   return (support ? [lead, support] : [lead]).map((remark) => {
-    const { topic, subject, detail } = remark;
+    const { topic } = remark;
     history.topics.add(topic);
     const ranked = remark === lead ? (rankedPhrasings[topic] ?? []) : [];
-    return { phrasings: [...ranked, ...PHRASINGS[topic]], subject, detail };
+    return { ...remark, phrasings: [...ranked, ...PHRASINGS[topic]] };
   });
+}
+
+function planContrast(style: Style, firstStyle: Style): SentencePlan | undefined {
+  const qualityId = findContrast(style, firstStyle);
+  return (
+    qualityId && {
+      phrasings: CONTRAST_PHRASINGS,
+      subject: firstStyle.name,
+      detail: getComparative(qualityId, 'more'),
+    }
+  );
 }
 
 function planReason(
@@ -79,14 +119,19 @@ function planReason(
   const aside = { phrasings: STYLE_ASIDES[pick.style.id] };
   const notices = listNotices(situation, rank);
   const [lead, support] = situation.isUnderstood ? planRemarks(pick, rank, situation, history) : [];
-  if (notices.length > 0)
-    return [...notices, taste, ...(lead ? [lead] : [])].slice(0, MAX_SENTENCE_COUNT);
-  if (!lead) return [taste, aside];
+  const contrast = planContrast(pick.style, history.firstStyle);
 
-  // One of the later picks opens on its taste, and the other stays short.
-  const opensOnTaste = rank === 1 + (crc32(situation.seedText) % 2);
-  const closing = support ?? (rank === 0 || opensOnTaste ? aside : undefined);
-  return [...(opensOnTaste ? [taste, lead] : [lead, taste]), ...(closing ? [closing] : [])];
+  let plans: (SentencePlan | undefined)[] = [lead, taste, support ?? aside];
+  if (notices.length > 0) plans = [...notices, taste, lead];
+  // One later pick opens on its taste and is set against the first, to vary the rhythm.
+  else if (rank === 1 + Math.round(hashToFraction(situation.seedText))) {
+    const repeatsRequest = lead && ECHOING_TOPICS.includes(lead.topic);
+    plans =
+      contrast && repeatsRequest
+        ? [taste, contrast, support]
+        : [taste, lead ?? aside, support ?? contrast];
+  }
+  return plans.filter((plan) => plan !== undefined).slice(0, MAX_SENTENCE_COUNT);
 }
 
 function getOpening(sentence: string): string {
@@ -109,18 +154,19 @@ function writeReason(
   history: History,
 ): string {
   const sentences: string[] = [];
-  const seed = crc32(seedText + style.id);
-  for (const { phrasings, subject, detail } of plans) {
+  for (const { phrasings: generalPhrasings, lines = [], subject, detail } of plans) {
+    const phrasings = [...lines, ...generalPhrasings];
     const usedOpenings =
       sentences.length === 0 ? history.openings : new Set(sentences.map(getOpening));
     const usedWords = new Set(sentences.flatMap(listContentWords));
-    const options = phrasings.map((phrasing, index) => {
+    const options = phrasings.map((phrasing) => {
       const sentence = fillPhrasing(phrasing, { style, subject, detail });
       const cost =
-        (usedOpenings.has(getOpening(sentence)) ? 20 : 0) +
-        (history.phrasings.has(phrasing) ? 10 : 0) +
+        (usedOpenings.has(getOpening(sentence)) ? REPEATED_OPENING_COST : 0) +
+        (history.phrasings.has(phrasing) ? REPEATED_PHRASING_COST : 0) +
+        (lines.includes(phrasing) ? 0 : GENERAL_PHRASING_COST) +
         listContentWords(sentence).filter((word) => usedWords.has(word)).length +
-        (((seed >>> (4 * sentences.length)) + index) % phrasings.length) / phrasings.length;
+        hashToFraction(seedText + sentence);
       return { phrasing, sentence, cost };
     });
     const best = options.reduce((cheapest, option) =>
@@ -137,7 +183,14 @@ export function composeReasons(
   picks: readonly ScoredStyle[],
   situation: Situation,
 ): Recommendation[] {
-  const history: History = { topics: new Set(), phrasings: new Set(), openings: new Set() };
+  const firstStyle = picks[0]?.style;
+  if (!firstStyle) return [];
+  const history: History = {
+    firstStyle,
+    topics: new Set(),
+    phrasings: new Set(),
+    openings: new Set(),
+  };
   return picks.map((pick, rank) => {
     const plans = planReason(pick, rank, situation, history);
     return {

@@ -8,7 +8,7 @@ export const PAIRING_PHRASINGS: Record<PairingRuleId, readonly string[]> = {
     'Lively carbonation keeps the {subject} from feeling like hard work.',
   ],
   acidCutsFat: [
-    'Its acidity goes through the richness of the {subject} like a squeeze of lemon.',
+    'Its acidity slices clean through the richness of the {subject}.',
     'Something tart is just the thing to cut the fat in the {subject}.',
     'One sharp sip and you’re ready for more of the {subject}.',
   ],
@@ -167,7 +167,7 @@ export const PAIRING_PHRASINGS: Record<PairingRuleId, readonly string[]> = {
     'Its own cocoa note deepens the {subject}.',
   ],
   fruitLiftsCocoa: [
-    'Fruit and cocoa are old friends, so this acts as a sauce for the {subject}.',
+    'Its fruit works like a sauce for the cocoa in the {subject}.',
     'Its fruit turns the {subject} into something out of a fancy gift box.',
   ],
   caramelEchoesCaramel: [

@@ -15,13 +15,13 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'This can sit beside the {subject} without either getting lost.',
   ],
   flavor: [
-    'You said {subject}, and {aStyle} delivers.',
-    'For {subject}, this is a safe pair of hands.',
+    'You wanted {subject}, and {aStyle} comes straight to mind.',
+    'For {subject}, you can count on this one.',
     'If it’s {subject} you’re after, you’ll find it here.',
   ],
   flavorNearby: [
-    'It only leans toward {subject}, but I think it scratches the same itch.',
-    'This is a sideways take on {subject}.',
+    'It’s a looser match for {subject}, but I think it scratches the same itch.',
+    'This is a step to the side of {subject}, in case you’re flexible.',
     'People who ask me for {subject} often end up happy with this.',
   ],
   flavorAbsent: [
@@ -39,7 +39,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
     '{subject}, I like something {detail}.',
     'Something {detail} feels right {subject}.',
     'It’s {detail}, which is what you want {subject}.',
-    'Being {detail}, it comes into its own {subject}.',
+    '{aStyle} comes into its own {subject}.',
   ],
   occasionPick: [
     '{subject}, I’d happily pour {aStyle}.',
@@ -60,7 +60,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
   orderedStyle: [
     'You mentioned {subject}, so here’s {aStyle}.',
     'In the {subject} line, this is well worth a glass.',
-    'If {subject} is the plan, this fits it.',
+    'If it’s {subject} you want, this is a good place to look.',
   ],
   nearestStyle: [
     'I don’t list {subject} on its own, and this is its nearest relative.',
@@ -75,7 +75,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
   ],
   neighbor: [
     'It’s a short step from {subject}, with an accent of its own.',
-    'Coming from {subject}, you’ll find plenty that’s familiar.',
+    'If you know {subject}, you’ll find plenty that’s familiar.',
     'This lives a door or two down from {subject}.',
     'Think of it as a cousin of {subject}.',
   ],
@@ -141,7 +141,7 @@ export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
     'For the {subject}, I’d start right here.',
   ],
   flavor: [
-    'When someone says {subject}, my hand goes to this tap first.',
+    'When someone asks for {subject}, my hand goes to this tap first.',
     'For {subject}, it’s hard to beat {aStyle}.',
     'Ask me for {subject} and this is what lands in front of you.',
   ],
@@ -156,14 +156,14 @@ export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
 export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
   dish: [
     'Another good way to go with the {subject} is {aStyle}.',
-    'Or take the {subject} in a different direction.',
+    'Or try {aStyle} with the {subject}.',
     '{aStyle} does right by the {subject} too.',
   ],
   flavor: [
     'Here’s another way to get {subject}.',
-    '{aStyle} comes at {subject} from a different angle.',
-    'This also answers to {subject}.',
-    'Still thinking {subject}, I’d let you taste this one too.',
+    '{aStyle} gets you {subject} by a different road.',
+    'This is another one I pour when people want {subject}.',
+    'Since you’re after {subject}, have a taste of this too.',
   ],
   occasion: [
     'Or go {detail} with {aStyle}.',
@@ -173,3 +173,11 @@ export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
   drink: ['Another way in from your {subject} is through the {detail} here.'],
   orderedStyle: ['Here’s another side of {subject}.', 'Staying with {subject}, try {aStyle}.'],
 };
+
+/** `{subject}` is the first pick and `{detail}` a comparative. */
+export const CONTRAST_PHRASINGS = [
+  'Take it over the {subject} if you’d like something {detail}.',
+  'It does the same job as the {subject}, only {detail}.',
+  'Compared with the {subject}, this is the {detail} way to go.',
+  'If the {subject} sounds close but you want it {detail}, here you are.',
+];

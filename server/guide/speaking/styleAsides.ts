@@ -32,7 +32,7 @@ export const STYLE_ASIDES: Record<StyleId, readonly string[]> = {
   ],
   'munich-dunkel': [
     'This is the one I pour for people who think they dislike dark beer.',
-    'Munich drank this long before its lager turned golden.',
+    'This was Munich’s everyday beer long before Helles came along.',
   ],
   schwarzbier: [
     'Close your eyes and you’d hardly guess the color.',
@@ -151,7 +151,7 @@ export const STYLE_ASIDES: Record<StyleId, readonly string[]> = {
     'On nitro it’s smoother still.',
   ],
   'oatmeal-stout': [
-    'It sits happily between the dry stouts and the sweet ones.',
+    'It sits happily halfway between an Irish stout and a milk stout.',
     'Let it warm a touch and the texture gets even better.',
   ],
   'imperial-stout': [
@@ -167,7 +167,7 @@ export const STYLE_ASIDES: Record<StyleId, readonly string[]> = {
     'The wide goblet is there for the aroma, so use it.',
   ],
   tripel: [
-    'It hides its strength dangerously well, so go gently.',
+    'It hides its strength well, so go gently.',
     'Pour it slowly and leave the yeast in the bottle.',
   ],
   quadrupel: ['Treat it like port and pour it small.', 'A spare bottle will keep for years.'],
@@ -180,7 +180,7 @@ export const STYLE_ASIDES: Record<StyleId, readonly string[]> = {
     'The name means beer for keeping, from the farms of northern France.',
   ],
   'berliner-weisse': [
-    'Berliners add raspberry syrup, but try it plain first.',
+    'Berliners add a shot of syrup, but try it plain first.',
     'It’s about as low in alcohol as classic beer gets.',
   ],
   gose: [

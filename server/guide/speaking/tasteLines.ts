@@ -160,7 +160,7 @@ export const TASTE_LINES: Record<StyleId, readonly string[]> = {
   'barley-wine': [
     'It’s toffee, fig and marmalade, with a long, warming finish.',
     'Chewy caramel malt and dried fruit make it drink like an old sherry.',
-    'You get layers of toffee and raisin, and a glow to follow.',
+    'You get layers of toffee and raisin, and a finish that lasts for minutes.',
   ],
   'english-porter': [
     'It’s chocolate and toffee with a gentle roast, never burnt.',

@@ -1,2 +1,8 @@
 /** One sentence of a reason: the ways it can be worded, and the values for their slots. */
-export type SentencePlan = { phrasings: readonly string[]; subject?: string; detail?: string };
+export type SentencePlan = {
+  phrasings: readonly string[];
+  /** Used before any of `phrasings`, unless they would repeat something. */
+  lines?: readonly string[];
+  subject?: string;
+  detail?: string;
+};

@@ -12,13 +12,19 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns `compute` with its result for each catalog style worked out in advance. */
+export function precompute<Value>(compute: (style: Style) => Value): (style: Style) => Value {
+  const values = new Map(STYLES.map((style) => [style, compute(style)]));
+  return (style) => values.get(style) ?? compute(style);
+}
+
 function computeSimilarity(source: Style, target: Style): number {
   if (source === target) return 1;
   const traits = Object.keys(source.traits) as TasteTrait[];
   const distance = Math.hypot(
     ...traits.map((trait) => source.traits[trait] - target.traits[trait]),
     (getMetricMidpoint(source, 'abv') - getMetricMidpoint(target, 'abv')) / 2,
-    (getMetricMidpoint(source, 'srm') - getMetricMidpoint(target, 'srm')) / 8,
+    (getMetricMidpoint(source, 'srm') - getMetricMidpoint(target, 'srm')) / 6,
   );
   const sharedTagCount = source.flavorTags.filter((tag) => target.flavorTags.includes(tag)).length;
   return (

@@ -3,7 +3,7 @@ import type { StyleId } from '@/content/styleIds';
 import type { Style, TasteTrait } from '@/content/types';
 import { getMetricLevel, getMetricMidpoint } from '@/data/styleMetrics';
 
-import { rescale } from './measures';
+import { precompute, rescale } from './measures';
 
 type Measure = (style: Style) => number;
 type Predicate = (style: Style) => boolean;
@@ -39,7 +39,7 @@ function measureTag(style: Style, tag: FlavorTag): number {
 }
 
 /** How much of the palate a style takes up, from 0 (American Lager) to 1 (Imperial Stout). */
-export function measureIntensity(style: Style): number {
+function measureIntensity(style: Style): number {
   const { body, bitterness, roast, smoke, sourness, funk, hopAroma, malt, spice } = style.traits;
   const loudestTrait = Math.max(
     bitterness,
@@ -127,6 +127,7 @@ const TAG_QUALITIES: Record<FlavorTag, Quality> = {
     adjective: 'tart',
     measure: measureTrait('sourness'),
     isNoticeable: ({ traits }) => traits.sourness >= 2,
+    isDelivered: ({ traits }) => traits.sourness >= 1,
   },
   smoke: {
     noun: 'smoke',
@@ -165,8 +166,9 @@ const OVERALL_QUALITIES = {
   spicy: { noun: 'spice', adjective: 'spicy', measure: measureTrait('spice') },
   fizzy: {
     noun: 'sparkle',
-    adjective: 'lively with bubbles',
+    adjective: 'sparkling',
     measure: ({ traits }) => rescale(traits.carbonation, 1, 5),
+    isNoticeable: ({ traits }) => traits.carbonation >= 4,
   },
   dark: {
     noun: 'color',
@@ -261,6 +263,7 @@ const OVERALL_QUALITIES = {
 export type QualityId = FlavorTag | keyof typeof OVERALL_QUALITIES;
 
 export const QUALITIES: Record<QualityId, Quality> = { ...TAG_QUALITIES, ...OVERALL_QUALITIES };
+for (const quality of Object.values(QUALITIES)) quality.measure = precompute(quality.measure);
 
 /** True when a reason may say that `style` has the quality. */
 export function hasQuality(style: Style, qualityId: QualityId): boolean {

@@ -5,8 +5,8 @@ import type { TermList } from './types';
 /** What people call the beers of the catalog and of `FAMOUS_BEERS` for short, and a few others. */
 export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
   'american-lager': 'Miller, High Life, Natty Light, Busch Light, Keystone',
-  'international-pale-lager':
-    'Stella, Asahi, Peroni, Moretti, Modelo, Estrella, VB, Presidente, Medalla, Hite',
+  'international-pale-lager': `Stella, Asahi, Peroni, Moretti, Modelo, Estrella, VB, Presidente, Medalla, Hite,
+    Mexican beer, Japanese beer, Chinese beer, Thai beer, Asian beer, Italian beer, Spanish beer`,
   'czech-pilsner': 'Urquell',
   'german-pils': 'Prima Pils',
   'vienna-lager': 'Boston Lager, Samuel Adams, Modelo Negra',
@@ -40,4 +40,6 @@ export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
 };
 
 /** Words in beer names that more often mean a place or a person. */
-export const COMMON_PROPER_NOUNS: TermList = 'Samuel';
+export const COMMON_PROPER_NOUNS: TermList = `Samuel, Adams, Alaskan, Anderson, Arthur, Athena, Avery, Bastard, Bernard, Birra,
+  Blanc, Brooklyn, Bruxelles, Camden, Canadian, Edmund, Elvis, Fitzgerald, Galicia, Gordon, Jaipur,
+  Kentucky, London, Maine, Marlene, Miguel, Milwaukee, Nevada, Sarah, Taylor, Thomas`;

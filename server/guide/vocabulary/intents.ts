@@ -12,8 +12,10 @@ export const INTENTS = {
   different: `different, something new, anything new, new style, what else, something else,
     anything else, what other, alternative, branch out, branching out, expand, broaden, move on,
     moving on, beyond, graduate from, step up from, next step, change from, for a change,
-    change it up, switch it up, mix it up, in a rut, haven't tried, haven't had, never tried,
-    never had, not tried, new to me`,
+    change it up, switch it up, mix it up, in a rut, upgrade, step up, level up, nudge, into craft, toward craft,
+    craft version, craft equivalent`,
+  /** Logged styles are not recommended. */
+  untried: "haven't tried, haven't had, never tried, never had, not tried, new to me, new stamp",
   /** An open request, answered with house picks. */
   open: `surprise me, dealer's choice, your choice, your call, your pick, you pick, you choose,
     you decide, up to you, pick for me, pick one, pick something, choose for me, your favorite,
@@ -23,7 +25,8 @@ export const INTENTS = {
     good beer, nice beer, undecided, indecisive, random, not picky, not fussy`,
   alcoholFree: `alcohol-free, non-alcoholic, no alcohol, zero alcohol, without alcohol, alcoholless,
     NA beer, NA option, non-alc, near beer, zero proof, dealcoholized, booze-free, no booze,
-    Dry January, Sober October, alkoholfrei, mocktail, teetotal`,
+    Dry January, Sober October, alkoholfrei, mocktail, teetotal, not alcoholic, nothing alcoholic,
+    can't have alcohol, don't drink alcohol, don't want alcohol, without the alcohol, without any alcohol`,
   glutenFree: `gluten, gluten-free, no gluten, without gluten, celiac, coeliac, GF beer, GF option,
     wheat allergy, allergic to wheat, allergic to barley`,
   dairyFree: `lactose, lactose-free, dairy, dairy-free, milk allergy, allergic to milk, I'm vegan,

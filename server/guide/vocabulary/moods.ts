@@ -7,6 +7,10 @@ export const BEER_SKEPTIC: OccasionEntry = {
       not a beer person, not a beer drinker, isn’t a beer drinker, not a big beer drinker,
       not much of a beer drinker, not a beer fan, non beer drinker, beer hater, beer skeptic`,
   setting: 'for someone who isn’t sold on beer',
+  lines: [
+    'Plenty of people who say they don’t like beer have only met one kind, and this is another.',
+    'I’ve watched {aStyle} surprise a lot of skeptics.',
+  ],
   prominence: 3,
   qualities: ['fruity', 'easygoing'],
   picks: ['witbier', 'fruit-lambic', 'hefeweizen', 'berliner-weisse', 'blonde-ale', 'milk-stout'],
@@ -17,12 +21,16 @@ export const MOODS: readonly OccasionEntry[] = [
   BEER_SKEPTIC,
   {
     terms: `beginner, newbie, novice, noob, rookie, new to beer, new to craft, new to this,
-      first beer, first time, first timer, first ever, never had beer, never had a beer,
-      never tried beer, just starting, starting out, getting into beer, get into beer,
-      where to start, where do I start, where should I start, gateway, entry level, starter beer,
+      first beer, first time, first timer, never had beer, never had a beer, never tried beer,
+      just starting, starting out, getting into beer, get into beer, where to start,
+      where do I start, where should I start, gateway, entry level, starter beer,
       know nothing about beer, don’t know anything about beer, don’t know much about beer,
       ease me in`,
     setting: 'for someone just finding their feet',
+    lines: [
+      'Everybody starts somewhere, and {aStyle} is a kind place to do it.',
+      'You don’t need to know a thing about beer to enjoy this one.',
+    ],
     prominence: 3,
     qualities: ['easygoing', 'smooth'],
     picks: [
@@ -37,14 +45,21 @@ export const MOODS: readonly OccasionEntry[] = [
   },
   {
     terms: `long day, rough day, hard day, tough day, busy day, bad day, crap day,
+      awful day, horrible day, terrible day, worst day, awful week, horrible week, terrible week,
       hell of a day, what a day, long week, rough week, hard week, tough week, brutal, hectic,
       after work, off work, home from work, finished work, done with work, clocked out,
       clocking off, knock off, shift, double shift, overtime, deadline, meetings, commute, tired,
       exhausted, knackered, shattered, drained, wiped, wiped out, worn out, beat, weary, frazzled,
       brain is fried, brain fried, brain dead, stressed, stressful, unwind, wind down,
       winding down, decompress, switch off, long drive, long flight, jet lag, kids are asleep,
-      kids are in bed, kids in bed, kids are finally`,
+      kids are in bed, kids in bed, kids are finally, running on fumes, burned out, burnt out,
+      pooped, zonked, dog tired, on my feet all day, slog, inbox, spreadsheets, my boss, exams,
+      finals, grading`,
     setting: 'at the end of a long day',
+    lines: [
+      'After a day like that, you don’t need a beer that asks questions.',
+      'Pull up a stool; this one takes no effort at all.',
+    ],
     prominence: 2,
     qualities: ['easygoing', 'smooth'],
     picks: [
@@ -64,6 +79,10 @@ export const MOODS: readonly OccasionEntry[] = [
       take it easy, taking it easy, low-key, calm, peaceful, content, day off, doing nothing,
       nothing to do, no plans, slow day, pajamas, sweatpants`,
     setting: 'when there’s nowhere you need to be',
+    lines: [
+      'With nothing on the agenda, {aStyle} is about the right speed.',
+      'This one is happy to sit at your elbow while you do very little.',
+    ],
     prominence: 2,
     qualities: ['easygoing', 'smooth'],
     picks: [
@@ -82,6 +101,10 @@ export const MOODS: readonly OccasionEntry[] = [
       comfort, comforting, comfy, hygge, night in, staying in, quiet night, quiet evening, candle,
       candlelight, slippers, hibernate, homey`,
     setting: 'for a cozy evening in',
+    lines: [
+      'If a beer could be a wool sweater, it would be {aStyle}.',
+      'This belongs with lamplight and a comfortable chair.',
+    ],
     prominence: 3,
     qualities: ['malty', 'smooth'],
     picks: [
@@ -100,6 +123,10 @@ export const MOODS: readonly OccasionEntry[] = [
       meh, blah, grumpy, cranky, lonely, homesick, wistful, breakup, broke up, dumped,
       heartbroken, bummed, annoyed, frustrated, disappointed`,
     setting: 'for a quiet, unhurried glass',
+    lines: [
+      'Sorry it’s been one of those; a beer won’t change that, but if you’re having one, this is a gentle choice.',
+      'This is a quiet sort of beer, and better still with a friend across the table.',
+    ],
     prominence: 2,
     qualities: ['smooth', 'malty'],
     picks: [
@@ -118,6 +145,10 @@ export const MOODS: readonly OccasionEntry[] = [
       deep conversation, jazz, vinyl, records, poetry, chess, gothic, goth, mysterious, noir,
       journaling, writing`,
     setting: 'for slow, thoughtful sipping',
+    lines: [
+      'When you have time to think, it’s nice to have a beer that rewards attention.',
+      'This one tastes different at the bottom of the glass than at the top.',
+    ],
     prominence: 3,
     qualities: ['complex', 'dark'],
     picks: [
@@ -135,8 +166,15 @@ export const MOODS: readonly OccasionEntry[] = [
       got the job, a raise, engaged, engagement, graduated, graduation, good news, great news,
       big news, milestone, special occasion, a toast, to toast, raise a glass, birthday, bday,
       retirement, retired, New Year, New Year’s Eve, NYE, wedding, we won, passed my,
-      finished my thesis, new house, bought a house, closed on, triumphant, treat myself, splurge`,
+      finished my thesis, new house, bought a house, closed on, triumphant, treat myself, splurge,
+      aced, nailed it, pay rise, bonus, paid off, new baby, became a dad, got the keys,
+      got accepted, signed the deal, closed the deal, championship, defended my, cheers to,
+      pop a cork, pop something`,
     setting: 'when there’s something to celebrate',
+    lines: [
+      'That calls for the good glasses, and {aStyle} deserves them.',
+      'Here’s one with a proper sense of occasion.',
+    ],
     prominence: 3,
     qualities: ['fizzy', 'complex'],
     picks: ['tripel', 'gueuze', 'fruit-lambic', 'saison', 'belgian-blond', 'quadrupel'],
@@ -146,6 +184,10 @@ export const MOODS: readonly OccasionEntry[] = [
       giddy, silly, carefree, energetic, feeling good, feeling great, great day,
       on top of the world, dancing, TGIF, payday`,
     setting: 'when spirits are high',
+    lines: [
+      'You’ve brought the good mood, so I’ll bring a beer with a sunny disposition.',
+      'This one is about as cheerful as beer gets.',
+    ],
     prominence: 2,
     qualities: ['refreshing', 'fruity'],
     picks: ['hefeweizen', 'witbier', 'american-pale-ale', 'saison', 'hazy-ipa', 'kolsch'],
@@ -155,6 +197,10 @@ export const MOODS: readonly OccasionEntry[] = [
       exploring, experiment, feeling bold, feeling wild, rebellious, mischievous, beer snob,
       beer nerd, beer geek, connoisseur`,
     setting: 'when you’re up for an adventure',
+    lines: [
+      'I keep {aStyle} for exactly the people who walk in and say that.',
+      'Here’s one that stretches the idea of what beer can be.',
+    ],
     prominence: 3,
     qualities: ['unusual'],
     picks: ['gueuze', 'rauchbier', 'gose', 'flanders-red', 'saison'],
@@ -163,6 +209,10 @@ export const MOODS: readonly OccasionEntry[] = [
     terms: `romantic, romance, date, date night, first date, anniversary, Valentine,
       Valentine’s Day, flirty, sexy, in love, honeymoon, proposal, candlelit`,
     setting: 'for an evening with someone special',
+    lines: [
+      'One bottle of this and two nice glasses make a good start to an evening.',
+      'It looks lovely on the table and gives you both something to talk about.',
+    ],
     prominence: 3,
     qualities: ['fruity', 'complex'],
     picks: [
@@ -179,6 +229,10 @@ export const MOODS: readonly OccasionEntry[] = [
     terms: `nostalgic, nostalgia, sentimental, old times, grandpa, grandad, grandfather,
       old man, retro, reminiscing`,
     setting: 'for old times’ sake',
+    lines: [
+      'This is the kind of beer people were ordering long before menus got complicated.',
+      'Some things haven’t needed improving, and {aStyle} is one.',
+    ],
     prominence: 2,
     qualities: ['easygoing', 'smooth'],
     picks: [

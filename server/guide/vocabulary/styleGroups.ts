@@ -104,4 +104,27 @@ export const STYLE_GROUPS: readonly StyleGroupEntry[] = [
     terms: 'triple',
     styleIds: ['tripel'],
   },
+  {
+    terms: 'Bavarian beer, Bavaria, Munich',
+    styleIds: [
+      'munich-helles',
+      'hefeweizen',
+      'marzen',
+      'munich-dunkel',
+      'doppelbock',
+      'dunkelweizen',
+    ],
+  },
+  {
+    terms: 'Prague',
+    styleIds: ['czech-pilsner'],
+  },
+  {
+    terms: 'Cologne',
+    styleIds: ['kolsch'],
+  },
+  {
+    terms: 'Dublin',
+    styleIds: ['irish-stout', 'irish-red-ale'],
+  },
 ];

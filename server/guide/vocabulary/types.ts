@@ -46,12 +46,16 @@ export type FoodEntry = {
 };
 
 export type FlavorEntry = {
+  /** Each must complete "something ...". */
+  adjectives?: TermList;
   /** Each must complete "You asked for ...". */
-  terms: TermList;
-  /** Indirect wording, which a reason replaces with the first of `terms`. */
+  nouns?: TermList;
+  /** Indirect wording, which a reason replaces with the first adjective or noun. */
   paraphrases?: TermList;
   /** Wording that states a dislike of the flavor without a negation. */
   complaints?: TermList;
+  /** Names of the scale, such as "ABV", which ask for nothing without "more", "low" or "no". */
+  scales?: TermList;
   /** A dislike or a comparison applies to the first quality only. */
   qualities: readonly [QualityId, ...QualityId[]];
   /** The styles that show the flavor best, in order. */
@@ -62,6 +66,8 @@ export type OccasionEntry = {
   terms: TermList;
   /** Completes "..., I'd pour this one". */
   setting: string;
+  /** Sentences for this occasion. Each must be true of every style in `picks`. */
+  lines?: readonly string[];
   prominence: Prominence;
   qualities: readonly QualityId[];
   picks: readonly StyleId[];

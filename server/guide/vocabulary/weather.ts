@@ -7,8 +7,13 @@ export const WEATHER: readonly OccasionEntry[] = [
       blazing, baking hot, roasting hot, roasting outside, roasting out, it’s roasting,
       it’s baking, humid, humidity, muggy, sweaty, sweating, melting, no AC, air conditioning,
       cool down, cool off, cool me, dog days, tropics, sauna, furnace, like an oven, thirsty,
-      parched, thirst, gasping`,
+      parched, thirst, gasping, sticky out, sticky night, sweat, roasting in here, hotter than,
+      sun is beating, sunburnt, desert heat, stifling, oppressive`,
     setting: 'in this kind of heat',
+    lines: [
+      'On a day like this, the glass should be dripping and {aStyle} should be in it.',
+      'This is what I pour when the fans are on and nobody wants to move.',
+    ],
     prominence: 3,
     qualities: ['refreshing', 'crisp'],
     picks: [
@@ -28,6 +33,10 @@ export const WEATHER: readonly OccasionEntry[] = [
       warm weather, warm night, warm out, nice day, beautiful day, nice weather, blue sky, June,
       July, August, midsummer, sunbathing`,
     setting: 'with the sun out',
+    lines: [
+      'Sunshine and {aStyle} have always got along.',
+      'Find a spot outside and hold this one up to the light.',
+    ],
     prominence: 3,
     qualities: ['refreshing', 'light'],
     picks: [
@@ -47,8 +56,15 @@ export const WEATHER: readonly OccasionEntry[] = [
       cold outside, cold weather, it’s cold, so cold, I’m cold, the cold, bitter cold,
       bitterly cold, freezing, freezing cold, frozen solid, frigid, frost, frosty, icy, snow,
       snowy, snowing, snowed in, snowstorm, blizzard, sleet, below zero, subzero, arctic,
-      polar vortex, chilled to the bone, shoveling, shovelling, December, January, February`,
+      polar vortex, chilled to the bone, shoveling, shovelling, December, January,
+      can’t feel my toes, can’t feel my fingers, can’t feel my face, shivering, numb fingers,
+      heating is broken, brass monkeys, see my breath, frozen to the bone, I’m frozen, ice storm,
+      cold as hell, colder than, February`,
     setting: 'when it’s cold outside',
+    lines: [
+      'This is what I reach for when people come in stamping their boots.',
+      'A night like this is what {aStyle} was built for.',
+    ],
     prominence: 3,
     qualities: ['warming', 'heavy'],
     picks: [
@@ -67,8 +83,14 @@ export const WEATHER: readonly OccasionEntry[] = [
     terms: `rain, rainy, raining, drizzle, drizzly, pouring rain, pouring outside,
       pouring down, downpour, chucking it down, storm, stormy, thunderstorm, thunder, gray, grey,
       gloomy, dreary, overcast, cloudy day, fog, foggy, misty, damp, wet, windy, blustery,
-      miserable weather, soaked`,
+      miserable weather, bucketing, lashing, raining cats and dogs, monsoon, dreich, puddles,
+      miserable day, miserable out, miserable outside, awful weather, horrible weather,
+      nasty weather, nasty out, terrible weather, soaked`,
     setting: 'on a gray, damp day',
+    lines: [
+      'Let the weather do its thing; {aStyle} is made for watching it through a window.',
+      'This always seems to taste better when the coats by the door are dripping.',
+    ],
     prominence: 3,
     qualities: ['malty', 'smooth'],
     picks: [
@@ -88,6 +110,10 @@ export const WEATHER: readonly OccasionEntry[] = [
       harvest, apple picking, pumpkin patch, pumpkin carving, carving pumpkins, hayride, raking,
       September, October, November`,
     setting: 'when the leaves are turning',
+    lines: [
+      'When the air turns, I start steering people toward {aStyle}.',
+      'It even looks like the season in the glass.',
+    ],
     prominence: 3,
     qualities: ['toast', 'malty'],
     picks: [
@@ -104,6 +130,10 @@ export const WEATHER: readonly OccasionEntry[] = [
     terms: `spring, springtime, first warm day, blossoms, in bloom, blooming, April, Easter,
       thaw`,
     setting: 'on a spring day',
+    lines: [
+      'The first day you can leave your coat behind calls for {aStyle}.',
+      'This one tastes like opening the windows again.',
+    ],
     prominence: 3,
     qualities: ['refreshing', 'floral'],
     picks: [

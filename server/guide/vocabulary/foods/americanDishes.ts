@@ -4,8 +4,8 @@ import type { FoodEntry } from '../types';
 export const AMERICAN_DISHES: readonly FoodEntry[] = [
   {
     terms: `tacos, burrito, quesadilla, fajitas, enchiladas, tostadas, taquitos, flautas,
-      chimichanga, tamales, sopes, gorditas, torta, burrito bowl, chili relleno, chiles rellenos,
-      Taco Bell, taqueria, huarache, tlayuda`,
+      chimichanga, tamales, sopes, gorditas, torta ahogada, burrito bowl, chili relleno,
+      chiles rellenos, Taco Bell, taqueria, huarache, tlayuda`,
     prominence: 3,
     weight: 3,
     traits: ['spice', 'fat'],

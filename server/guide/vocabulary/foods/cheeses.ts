@@ -275,7 +275,8 @@ export const CHEESES: readonly FoodEntry[] = [
   },
   {
     terms: `mozzarella, buffalo mozzarella, burrata, ricotta, cottage cheese, fresh cheese,
-      stracciatella, bocconcini, brick cheese, quark, farmer’s cheese, fromage blanc`,
+      stracciatella, bocconcini, brick cheese, Wisconsin brick, quark, farmer’s cheese,
+      fromage blanc`,
     prominence: 2,
     weight: 1,
     traits: ['cream'],

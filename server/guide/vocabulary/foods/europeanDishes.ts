@@ -249,7 +249,7 @@ export const EUROPEAN_DISHES: readonly FoodEntry[] = [
   },
   {
     terms: `bread, baguette, sourdough, garlic bread, cornbread, rye bread, naan, roti,
-      paratha, chapati, pita, tortilla, soda bread, brioche`,
+      paratha, chapati, pita, tortilla, soda bread, brioche, toast`,
     prominence: 1,
     weight: 2,
     traits: ['browned'],

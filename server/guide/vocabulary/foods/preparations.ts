@@ -81,7 +81,7 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['german-pils', 'kolsch', 'czech-pilsner', 'munich-helles', 'american-pale-ale'],
   },
   {
-    terms: 'steamed, poached, raw, boiled, light, delicate, mild, fresh, healthy',
+    terms: 'steamed, poached, raw, boiled, light, delicate, mild, fresh, healthy, simple',
     prominence: 1,
     weight: 1,
     traits: [],
@@ -151,11 +151,25 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['tripel', 'german-pils', 'saison', 'belgian-blond', 'kolsch'],
   },
   {
-    terms: 'rich, fatty, heavy, hearty, decadent',
+    terms: `rich, fatty, heavy, hearty, decadent, substantial, intense, bold, strong, robust`,
     prominence: 1,
     weight: 4,
     traits: ['fat'],
     picks: ['dubbel', 'tripel', 'american-ipa', 'doppelbock', 'flanders-red', 'irish-stout'],
+  },
+  {
+    terms: 'aged, long-aged, mature, sharp, nutty',
+    prominence: 1,
+    weight: 4,
+    traits: ['nut', 'salt'],
+    picks: ['brown-ale', 'barley-wine', 'dubbel', 'doppelbock', 'american-ipa'],
+  },
+  {
+    terms: 'earthy, gamey, rustic, funky, pungent',
+    prominence: 1,
+    weight: 3,
+    traits: ['earth'],
+    picks: ['saison', 'biere-de-garde', 'brown-ale', 'munich-dunkel', 'dubbel'],
   },
   {
     terms: `pickled, tangy, vinaigrette, vinegar, balsamic, lemony, citrusy, sour,
