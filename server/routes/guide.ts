@@ -56,8 +56,10 @@ export function addGuideRoute(app: FastifyInstance, options: GuideRouteOptions):
   let activeRequestCount = 0;
 
   // The app sets its counter to 0 on a 429, so every refusal but the daily limit is a 503.
-  app.post('/guide', { config: createRateLimitConfig(503) }, async (request) => {
+  app.post('/guide', { config: createRateLimitConfig(503) }, async (request, reply) => {
     if (activeRequestCount >= MAX_CONCURRENT_GUIDE_REQUESTS) {
+      // A flood that repeats on keep-alive connections would starve new ones in the accept queue.
+      reply.header('connection', 'close');
       throw new HttpError(503, 'overloaded', 'Too many Guide requests are in progress', {
         retryAfterSeconds: 2,
       });
