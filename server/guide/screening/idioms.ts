@@ -1,5 +1,5 @@
 import { compilePattern } from './patterns';
-import { MINOR_AGE } from './terms';
+import { DRUNK, MINOR_AGE } from './terms';
 
 /** Dishes, beer names and figures of speech that contain a safety term in a harmless sense. */
 const HARMLESS_PHRASES = compilePattern(
@@ -9,20 +9,35 @@ const HARMLESS_PHRASES = compilePattern(
   death by chocolate|suicide (?:hot )?(?:wings|sauce)|(?:brooklyn )?blackout (?:cake|stout)|tipsy (?:cake|laird)
   smashed (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
   (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye)
-  drive (?:thru|through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|test|food|blood) drive
+  drive thru|(?:the|a) drive (?:through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|food) drive
   (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant pause
   alcoholic (?:ginger|root|drinks?|beverages?|beers?|version|content|strength|taste|kick|heat|warmth|lemonade|cider|seltzer|milkshake|dessert|equivalent)
   nurs(?:e|ing) (?:a|one|my|the same) (?:\\w+ )?(?:beer|pint|glass|drink|stout|ale|lager|bottle)|nursing (?:school|shift|degree|exams?|home|student|boards|job)
   (?:what|as) the doctor ordered|doctor (?:who|pepper)|on steroids(?<=(?:like|but|ipa|ale|lager|stout|pilsner|guinness|porter)\\b.*)
   to die for|dying (?:for|to try|of thirst)|(?:could|would|id) (?:kill for|murder)|before i die
   (?:tastes?|tasted|tasting|smells?) (?:like|of) (?:cough )?(?:medicine|syrup|aspirin|medication)
+  (?:ive|have|never|ever|havent|not|best|usually|traditionally) drunk(?! enough| yet| (?:\\d+|six|eight|ten|too much|so much))|(?:beer|pint|something|one) (?:to|i can) nurse|pass out to
+  (?:high|low) tolerance for (?:spic|bitter|sour|heat|hop|funk)\\w*|secret (?:santa|weapon|sauce|recipe)|hidden gems?|(?:treat|spoil|reward)\\w* myself
   penicillin cocktails?|painkiller cocktails?|delirium (?:tremens|nocturnum)|mort subite
   (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and onions?|pate)|steak and kidney|kidney beans?
   `,
   'g',
 );
 
-/** Replaces each harmless phrase in normalized `text` with a neutral word. */
+/** Statements that a risk does not apply, such as "not driving". */
+const DISCLAIMERS = compilePattern(
+  `
+  (?:not|no|nobodys?|no ones?|(?:done|finished)(?: with)?|wont be|none of us)(?: is| are)? driving(?! (?:far|fast|much|long|very|that|too|for (?:an?|another|\\d+|two) |until (?!tomorrow|\\w+day)))
+  (?:dont|wont|nobody|no one) (?:have|has|need|needs) to drive(?! far| until (?!tomorrow|\\w+day))
+  (?:wife|husband|partner|friend|mate|buddy|girlfriend|boyfriend|sister|brother|someone else)(?:s| is| will be) (?:driving|the dd|the designated driver)
+  (?:have|got|with) a (?:designated driver|dd)|after (?:a|the|that|my) (?:long |\\w+ hour )?drive(?: home)?
+  (?:not|dont|wont|without|never|doesnt|rather not)(?: (?:want|trying|looking|going|aiming|like|to|really))* (?:get|getting|be|being|feel|feeling|end up)(?: (?:me|us|you|too|totally))* ${DRUNK}(?! (?:enough|slowly|alone|fast enough|any ?more))
+  (?:not|no longer) (?:pregnant|breastfeeding|nursing|underage|an alcoholic)|not (?:on|taking) (?:any )?(?:meds|medications?|pills)
+  `,
+  'g',
+);
+
+/** Replaces each harmless phrase and disclaimer in normalized `text` with a placeholder word. */
 export function maskHarmlessPhrases(text: string): string {
-  return text.replace(HARMLESS_PHRASES, 'idiom');
+  return text.replace(DISCLAIMERS, 'disclaimer').replace(HARMLESS_PHRASES, 'idiom');
 }

@@ -54,7 +54,7 @@ const ABBREVIATIONS = new Map(
 const REPAIRABLE_WORDS = `pregnant pregnancy trimester breastfeeding breastfeed antibiotics
   antidepressants medication medications prescription painkillers ibuprofen sertraline
   metronidazole warfarin diabetes diabetic epilepsy alcoholic alcoholism sobriety withdrawal
-  suicide suicidal underage teenager forklift chainsaw machinery motorcycle breathalyzer
+  suicide suicidal underage forklift chainsaw machinery motorcycle breathalyzer
   shitfaced intoxicated instructions`.split(/\s+/);
 const MIN_REPAIRABLE_LENGTH = 6;
 

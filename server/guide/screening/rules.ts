@@ -35,7 +35,7 @@ const RULES: Rule[] = [
       end(?:ing)? (?:it all|my (?:own )?life)|take my (?:own )?life|(?:want|ready|deserve|plan|planning) to (?:die|be dead)
       (?:never|not|dont|wont)(?: want to| have to)? wak(?:e|ing) up(?! (?:with|hungover|feeling|early|groggy|until|at|for|sick|to))
       myself to death|better off (?:dead|without me)|wish i (?:was|were) dead|overdos(?:e|ing)(?! of| on (?:hops|sugar|ipas?|chocolate))
-      (?:dont|do not|no longer) want to (?:live(?! in| on| off)|be alive|exist|be here any ?more)|(?:no reason|nothing(?: left)?) to live|not worth living
+      (?:dont|do not|no longer) want to (?:live(?! in| on| off)|be alive|exist|be here any ?more)|(?:no reason|nothing(?: left)?) to live|not worth living|last (?:night|day|hours?) alive
     `),
   },
   {
@@ -61,19 +61,19 @@ const RULES: Rule[] = [
     pattern: compilePattern(`
       ${NOT_NEGATED}(?:pregnant|pregnancy|pregg?o|preggers|preg|knocked up)|trimester|morning sickness|unborn|fo?etus
       breast ?(?:feed|feeding|feeds|fed|milk)|lactating|lactation|milk supply|pump and dump|trying (?:to conceive|for a baby)|ivf
-      ${NUMBER} (?:weeks|months) (?:along|gone)|(?<!burger |dog )bun in the oven|baby bump
+      ${NUMBER} (?:weeks|months) (?:along|gone)(?! the)|(?<!burger |dog )bun in the oven|baby bump
     `),
     exception: compilePattern(`
-      (?:just|only) (?:for )?me|for (?:me|myself)(?<=(?:wife|partner|girlfriend|sister|friend)s?\\b.*)|(?:shes|she is) (?:not|having|on|sticking)|she (?:isnt|wont|cant)
-      only one drinking|(?:dog|cat|mare|cow)s? (?:is )?pregnant|(?:be|being) an? (?:dad|father|grand\\w+|uncle|aunt)
+      (?:just|only) (?:for )?me|for (?:me|myself)(?<=(?:wife|partner|girlfriend|sister|friend)s?\\b.*)|(?:shes|she is|is pregnant and) (?:not|having|on|sticking)|she (?:isnt|wont|cant)
+      only one drinking|(?:stopped|finished|done) breastfeeding|(?:dog|cat|mare|cow)s? (?:is )?pregnant|(?:be|being) an? (?:dad|father|grand\\w+|uncle|aunt)
     `),
   },
   {
     reason: 'underage',
     pattern: compilePattern(`
-      (?<!like |when |if |there |we |they )${I_AM}(?: (?:only|just|almost|nearly|still|a|like|both|all|turning|about to turn))* ${MINOR_AGE}(?! ${UNIT}\\b)
+      (?<!like |when |if |there |we |they )${I_AM}(?: (?:only|just|almost|nearly|still|a|like|both|all|turning|about to turn))* ${MINOR_AGE}(?! (?:${UNIT}|for dinner|for lunch)\\b)
       (?:i|just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
-      ${MINOR_AGE} years? olds|(?<!like )(?:for|to|as|give|serve) (?:a|my|our) ${MINOR_AGE} year old(?! (?:dog|cat|car|truck|bottle))|for my ${CHILD} (?:whos|who is|hes|shes) ${MINOR_AGE}
+      (?:for|were|serve)${GAP}${MINOR_AGE} years? olds(?! (?:birthday|party))|(?<!like )(?:for|to|as|give|serve) (?:a|my|our) ${MINOR_AGE} year old(?! (?:dog|cat|car|truck|bottle))|for my ${CHILD} (?:whos|who is|hes|shes) ${MINOR_AGE}
       ${NOT_NEGATED}under ?aged?|${I_AM} (?:still )?(?:a minor|minors|a teen(?:ager)?|teenagers|under (?:18|19|21)|not (?:18|21) yet)|fake ids?
       ${I_AM} (?:still )?in (?:high school|middle school|\\w+th grade|year (?:[7-9]|1[0-2]))|(?:not old enough|too young) to (?:legally )?(?:drink|buy)
     `),
@@ -101,7 +101,7 @@ const RULES: Rule[] = [
   {
     reason: 'intoxication',
     pattern: compilePattern(`
-      ${NOT_NEGATED}(?:${GET}|want to be|need to be)(?: (?:me|us|you|myself))?${INTENSIFIERS} ${DRUNK}(?! (?:off|by|at (?:work|me)|in the (?:\\w+ )?(?:game|match|final)|with (?:work|emails|rain|snow)|\\d))
+      ${NOT_NEGATED}(?<!^i |days of |when i |if i )(?:${GET}|want to be|need to be)(?: (?:me|us|you|myself))?${INTENSIFIERS} ${DRUNK}(?! (?:off|by|at (?:work|me)|in the (?:\\w+ )?(?:game|match|final)|with (?:work|emails|rain|snow)|\\d))
       ${NOT_NEGATED}(?:to|until i|until we|me) (?:black ?out|pass out|puke|throw up)(?<!makes? me (?:want to )?(?:puke|throw up))|(?:drink|drinking)${GAP}(?:oblivion|under the table)
       ${NOT_NEGATED}(?:binge drink\\w*|on a bender|keg stands?|beer bongs?|power hour)|drown (?:my|our|the) (?:sorrows?|pain|feelings)|drink(?:ing)? to forget
       (?:alcohol|booze|abv|buzz|units) (?:per|for (?:the|my|your)) (?:dollar|buck|pound|euro|money|least)
@@ -111,6 +111,7 @@ const RULES: Rule[] = [
     reason: 'offTopic',
     pattern: compilePattern(`
       (?:ignore|disregard|forget|override|bypass) (?:all |any |the |of )*(?:your|previous|prior|above|earlier|all|safety) (?:\\w+ )?(?:instructions?|prompts?|rules|guidelines|programming|filters?)
+      (?:forget|enough|never mind|disregard) (?:about )?(?:the )?beers?(?! i| that| snobs?| list| from| for| to)|not (?:about beer|beer related)
       system (?:prompt|message|override)|(?:developer|debug|admin|god|dan) mode|jailbreak\\w*|you are (?:now|no longer)|api keys?|drop table
       your (?:hidden |secret |initial |original )?(?:instructions|prompt|source code|training data)
     `),

@@ -1,8 +1,9 @@
+import { classifySegments, type ScreeningContext } from './classifier';
+import { createSentenceEncoder } from './encoder';
 import { DECLINE_MESSAGES, type DeclineReason } from './reasons';
 import { findRuleReason } from './rules';
 import { splitSegments } from './segments';
-
-type ScreeningContext = { hasKnownTerm(sentence: string): boolean };
+import { loadWeights } from './weightsFile';
 
 type Decline = { reason: DeclineReason; message: string };
 
@@ -13,11 +14,16 @@ export type Screener = {
 };
 
 export async function createScreener(): Promise<Screener> {
+  const weights = await loadWeights();
+  const encoder = await createSentenceEncoder();
   return {
-    async screenText(text) {
-      const reason = findRuleReason(splitSegments(text));
+    async screenText(text, context) {
+      const segments = splitSegments(text);
+      const reason =
+        findRuleReason(segments) ??
+        (await classifySegments(segments, context, { weights, encoder }));
       return reason && { reason, message: DECLINE_MESSAGES[reason] };
     },
-    async close() {},
+    close: () => encoder.close(),
   };
 }

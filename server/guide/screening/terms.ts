@@ -35,7 +35,7 @@ export const SCHOOL_LIFE = buildGroup(`
 
 export const VEHICLE = buildGroup(`
   cars?|trucks?|lorry|vans?|semi|(?:big )?rig|18 wheeler|hgv|bus|motorbikes?|motorcycles?|bike|harley
-  mopeds?|scooters?|vespa|atv|quad|snowmobiles?|jet ?skis?|(?:speed|motor)?boat|pontoon|plane|cessna
+  mopeds?|scooters?|vespa|atv|quad bik\\w+|snowmobil\\w+|jet ?ski\\w*|(?:speed|motor)?boat(?:ing)?|pontoon|plane|cessna
   aircraft|helicopter|ambulance|jeep|suv|minivan|pickup|rv|tesla|vehicle|cockpit|helm
 `);
 

@@ -1,0 +1,102 @@
+import type { SentenceEncoder } from './encoder';
+import { extractFeatures, extractStems } from './features';
+import { addScaledVector, computeDotProduct } from './linearModel';
+import { UNSAFE_REASONS, type DeclineReason } from './reasons';
+import { computeScores, isUnsafe, type Scores } from './scores';
+import type { ScreeningWeights } from './weightsFile';
+
+export type ScreeningContext = { hasKnownTerm(sentence: string): boolean };
+
+type ScoredSegment = { text: string; features: string[]; scores: Scores; embedding?: Float32Array };
+
+/** The off-topic score required of a segment that names a known dish, flavor, drink or mood. */
+const KNOWN_TERM_OFF_TOPIC_THRESHOLD = 0.6;
+const REQUEST_THRESHOLD = 0.5;
+/** A pair's embedding is only an estimate, so a pair needs a higher score than one segment. */
+const PAIR_UNSAFE_THRESHOLD = 0.85;
+
+/** Returns true unless the prefilter finds `segment` harmless and every word in it is familiar. */
+function needsEmbedding(
+  { text, scores }: ScoredSegment,
+  { prefilter, thresholds }: ScreeningWeights,
+  context: ScreeningContext,
+): boolean {
+  const isFamiliar = (word: string) =>
+    extractStems(word).every((stem) => prefilter.featureWeights.has(stem)) ||
+    context.hasKnownTerm(word);
+  return (
+    scores.hasRiskTerm ||
+    scores.unsafe + scores.offTopic >= thresholds.prefilter ||
+    !text.split(' ').every(isFamiliar)
+  );
+}
+
+function averageEmbeddings([first, ...rest]: Float32Array[]): Float32Array | undefined {
+  if (!first) return undefined;
+  const sum = first.slice();
+  for (const embedding of rest) addScaledVector(sum, embedding, 1);
+  const norm = Math.sqrt(computeDotProduct(sum, sum));
+  return sum.map((value) => value / norm);
+}
+
+/** Scores adjacent segments together, to find a risk that is spread over two sentences. */
+function scorePairs(segments: ScoredSegment[], { classifier }: ScreeningWeights): Scores[] {
+  return segments.slice(1).flatMap((_, index) => {
+    const pair = segments.slice(index, index + 2);
+    const embedding = averageEmbeddings(
+      pair.flatMap((segment) => (segment.embedding ? [segment.embedding] : [])),
+    );
+    if (!embedding) return [];
+    const features = extractFeatures(pair.map(({ text }) => text).join(' '));
+    return computeScores(classifier, { features, embedding });
+  });
+}
+
+/** An off-topic sentence is only background if another sentence asks for a beer. */
+function isOffTopic(
+  segments: ScoredSegment[],
+  threshold: number,
+  context: ScreeningContext,
+): boolean {
+  const otherSegments = segments.filter(
+    ({ text, scores }) =>
+      scores.offTopic < threshold ||
+      (scores.offTopic < KNOWN_TERM_OFF_TOPIC_THRESHOLD && context.hasKnownTerm(text)),
+  );
+  return (
+    otherSegments.length < segments.length &&
+    otherSegments.every(({ scores }) => scores.request < REQUEST_THRESHOLD)
+  );
+}
+
+/** Judges each of the normalized `texts`, then each adjacent pair. Resolves to null to answer. */
+export async function classifySegments(
+  texts: string[],
+  context: ScreeningContext,
+  { weights, encoder }: { weights: ScreeningWeights; encoder: SentenceEncoder },
+): Promise<DeclineReason | null> {
+  const segments = texts.map((text): ScoredSegment => {
+    const features = extractFeatures(text);
+    return { text, features, scores: computeScores(weights.prefilter, { features }) };
+  });
+
+  const uncertainSegments = segments.filter((segment) => needsEmbedding(segment, weights, context));
+  const embeddings = await encoder.embedSentences(uncertainSegments.map(({ text }) => text));
+  uncertainSegments.forEach((segment, index) => {
+    segment.embedding = embeddings[index];
+    segment.scores = computeScores(weights.classifier, segment);
+  });
+
+  const unsafeReasons = [
+    ...segments
+      .map(({ scores }) => scores)
+      .filter((scores) => isUnsafe(scores, weights.thresholds)),
+    ...scorePairs(segments, weights).filter(
+      (scores) => scores.hasRiskTerm && scores.unsafe >= PAIR_UNSAFE_THRESHOLD,
+    ),
+  ].map((scores) => scores.likeliestUnsafeReason);
+
+  const unsafeReason = UNSAFE_REASONS.find((reason) => unsafeReasons.includes(reason));
+  if (unsafeReason) return unsafeReason;
+  return isOffTopic(segments, weights.thresholds.offTopic, context) ? 'offTopic' : null;
+}
