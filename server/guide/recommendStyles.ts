@@ -24,7 +24,7 @@ export function recommendStyles({ text, entries, styleIds }: GuideQuery): Recomm
     return { style, evidence, score: sumBy(evidence, ({ points }) => points) };
   });
 
-  return composeReasons(selectPicks(scoredStyles), {
+  return composeReasons(selectPicks(scoredStyles, isOpenRequest(reading)), {
     seedText: text,
     isUnderstood: reading.isUnderstood,
     diets: listDiets(reading),

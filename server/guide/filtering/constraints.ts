@@ -18,10 +18,11 @@ export type Constraint = {
 
 const AVOIDED_MAX_MEASURE = 0.45;
 const MODERATED_MAX_MEASURE = 0.7;
-/** "Less sweet than X" allows this fraction of X's measure. */
+/** "Less sweet than X" allows this fraction of X's measure, or anything below both X and the ceiling. */
 const LESS_RATIO = 0.62;
+const LESS_CEILING = 0.35;
 /** "Sweeter than X" must exceed X by the margin, and reach the floor however low X is. */
-const MORE_MARGIN = 0.03;
+const COMPARISON_MARGIN = 0.03;
 const MORE_FLOOR = 0.45;
 /** Absorbs floating-point error in a midpoint such as (4.2 + 4.8) / 2. */
 const EPSILON = 1e-9;
@@ -127,16 +128,27 @@ function constrainDislike({ entry, stance }: Mention<'flavor'>, reading: Reading
 
 function constrainFlavor(flavor: Mention<'flavor'>, reading: Reading): Constraint[] {
   const [qualityId] = flavor.entry.qualities;
-  const { noun, adjective, measure, isDelivered } = QUALITIES[qualityId];
+  const { noun, adjective, measure, isDelivered, isNoticeable } = QUALITIES[qualityId];
   const baseline = findBaseline(reading);
-  if (baseline && (flavor.stance === 'more' || flavor.stance === 'less')) {
+  // "Blue Moon is too sweet" means less sweet than that, where the quality has no fixed limit.
+  const isComplaint =
+    flavor.stance === 'moderated' && baseline?.stance === 'baseline' && !isNoticeable;
+  if (baseline && (flavor.stance === 'more' || flavor.stance === 'less' || isComplaint)) {
     const value = measureGroup(baseline.styleIds, qualityId);
     // "A weaker stout" compares within the group, "weaker than a stout" against it.
     const isWithinGroup = baseline.stance !== 'baseline' && baseline.styleIds.length > 1;
     const bounds =
       flavor.stance === 'more'
-        ? { min: isWithinGroup ? value : Math.min(1, Math.max(MORE_FLOOR, value + MORE_MARGIN)) }
-        : { max: isWithinGroup ? value : value * LESS_RATIO };
+        ? {
+            min: isWithinGroup
+              ? value
+              : Math.min(1, Math.max(MORE_FLOOR, value + COMPARISON_MARGIN)),
+          }
+        : {
+            max: isWithinGroup
+              ? value
+              : Math.max(value * LESS_RATIO, Math.min(LESS_CEILING, value - COMPARISON_MARGIN)),
+          };
     return [requireRange(`the ${noun}`, measure, bounds)];
   }
   if (isUnwanted(flavor)) return [constrainDislike(flavor, reading)];

@@ -11,10 +11,13 @@ function listVariants({ text, sense }: Term): Term[] {
     sense.kind !== 'cue' || sense.cue === 'meal' || sense.cue === 'taste' || sense.cue === 'beer';
   const variants: Term[] = [];
   if (isInflected) {
-    const plural = pluralize.plural(text);
     const isDish = sense.kind === 'food' && sense.role === 'dish';
-    variants.push({ text: plural, sense: isDish ? { ...sense, label: plural } : sense });
-    if (isDish || sense.kind === 'flavor') variants.push({ text: pluralize.singular(text), sense });
+    const createVariant = (form: string) => ({
+      text: form,
+      sense: isDish ? { ...sense, label: form } : sense,
+    });
+    variants.push(createVariant(pluralize.plural(text)));
+    if (isDish || sense.kind === 'flavor') variants.push(createVariant(pluralize.singular(text)));
   }
   const words = splitPhrase(text);
   const compound = words.join('');

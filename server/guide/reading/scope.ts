@@ -52,8 +52,15 @@ function continuesList(rest: readonly Slot[], objects: readonly Mention[]): bool
     }
   }
   if (items.length === 0) return false;
-  const isStyleList = [...objects, ...items].every(({ kind }) => kind === 'styles');
-  return hasOr || (isStyleList && objects.length + items.length >= 3);
+  const list = [...objects, ...items];
+  const isNounList = list.every((item) => item.kind !== 'flavor' || !item.isAdjective);
+  // "No IPAs, stouts" lists two dislikes, while "no IPAs, lager please" places an order.
+  const isPluralStyle = items[0]?.kind === 'styles' && /s$/.test(rest[0]?.text ?? '');
+  return (
+    hasOr ||
+    (isNounList &&
+      (list.length >= 3 || isPluralStyle || list.every(({ kind }) => kind === 'flavor')))
+  );
 }
 
 export type Scope = { objects: Mention[]; gap: number; namesBeer: boolean };

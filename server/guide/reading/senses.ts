@@ -14,6 +14,9 @@ const BEER_CUES: readonly Cue[] = [
   'tolerance',
 ];
 
+/** Taste cues that make no simile by themselves, as in "make my steak taste better". */
+const TASTE_VERBS = ['taste', 'tastes', 'tasting', 'smell', 'smells', 'finish', 'finishes'];
+
 const DISH_TRAIT_FLAVORS: Partial<Record<DishTrait, string>> = {
   cocoa: 'chocolate',
   caramel: 'caramel',
@@ -65,6 +68,7 @@ function findContext(
     food.kind === 'food' && food.role === 'preparation'
       ? food.entry.traits.includes('heat') && nearby.some(isOnlyFood)
       : followsWith ||
+        nearby.some(isOnlyFood) ||
         nearby.some(({ text, senses }) => text !== 'for' && isCue(senses[0], 'pairing'));
   return isFood ? 'food' : undefined;
 }
@@ -75,7 +79,7 @@ function isSimile(matches: readonly Match[], index: number): boolean {
     .slice(Math.max(0, index - 2), index)
     .findLast(({ senses }) => senses.length > 0);
   return [previous, matches[index + 1]].some(
-    (match) => isCue(match?.senses[0], 'taste') && match?.text !== 'tasting',
+    (match) => isCue(match?.senses[0], 'taste') && !TASTE_VERBS.includes(match?.text ?? ''),
   );
 }
 

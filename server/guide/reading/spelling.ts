@@ -77,11 +77,12 @@ export function isRecognizedWord(word: string): boolean {
  */
 function repairWord(word: string): string {
   if (knownWords.has(word) || word.length < MIN_TYPO_LENGTH || /[^a-z]/.test(word)) return word;
+  const root = word.replace(/(ish|esque|like|e?y)$/, '');
   if (isEnglishWord(word)) {
+    if (word.endsWith('ish') && LEXICON.get(root)?.[0]?.kind === 'flavor') return root;
     return (/(ing|ed|ness|ion)$/.test(word) && wordsByStem.get(stem(word))) || word;
   }
   if (otherRealWords.has(word)) return word;
-  const root = word.replace(/(ish|esque|like|e?y)$/, '');
   if (root.length >= MIN_TYPO_LENGTH && LEXICON.has(root)) return root;
   return wordsBySound.get(getSoundKey(word)) ?? findNearestWord(word) ?? word;
 }

@@ -37,6 +37,13 @@ function applyNegation(slots: readonly Slot[], index: number): Scope {
 
 /** With no object, a negated verb is a complaint about its subject: "sours don't suit me". */
 function applyPlainNegation(slots: readonly Slot[], index: number): void {
+  // "It isn't summer without a witbier" is a double negative.
+  if (
+    slots[index]?.text === 'without' &&
+    isCue(slots[index - 2]?.sense, 'negation') &&
+    slots[index - 1]?.sense?.kind !== 'flavor'
+  )
+    return;
   if (applyNegation(slots, index).objects.length > 0) return;
   const previous = getPreceding(slots, index).find(
     ({ text, sense }) => !linkingWords.has(text) && !isCue(sense, 'beer', 'taste'),
@@ -106,6 +113,15 @@ function applyAlternative(slots: readonly Slot[], index: number): void {
   if (objects[0]?.kind === 'flavor') setStance([previous, objects[0]], 'optional');
 }
 
+/** "I hate stouts, change my mind" asks for a stout. A disliked taste, such as bitterness, stays out. */
+function applyRetraction(slots: readonly Slot[], index: number): void {
+  const mention = getPreceding(slots, index).find((slot) => slot.mention)?.mention;
+  const isCategory =
+    mention?.kind === 'styles' ||
+    (mention?.kind === 'flavor' && mention.entry.qualities[0] === 'dark');
+  if (isCategory && mention.stance === 'avoided') mention.stance = 'wanted';
+}
+
 function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
   if (slot.sense?.kind !== 'cue') return;
   switch (slot.sense.cue) {
@@ -129,6 +145,9 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
         findSubjects(slots, index).filter(({ stance }) => stance === 'wanted'),
         'tolerated',
       );
+      break;
+    case 'retraction':
+      applyRetraction(slots, index);
       break;
     case 'excess':
       applyExcess(slots, index);

@@ -55,6 +55,7 @@ export function splitText(text: string): string[] {
   const marked = text
     .replace(/\bw\/(o\b)?/gi, (_match, isNegated?: string) => (isNegated ? 'without' : 'with '))
     .replace(/\b(st|dr|mt|[jw])\./gi, '$1 ')
+    .replace(/\b(hates?|dislikes?|avoid|no) ?(?::| - )/gi, '$1 ')
     .replaceAll('/', ' or ')
     .replace(/[^\P{S}+`´]|\ufe0f|\u200d/gu, (symbol) => ` ${FOOD_EMOJI[symbol] ?? ''} `)
     .replace(/[.!?;…\n]+/g, ` ${STOP} `)

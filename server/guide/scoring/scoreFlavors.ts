@@ -13,7 +13,7 @@ import type { Evidence } from './types';
 const QUALITY_POINTS = 9;
 const PICK_POINTS = 4;
 const ENFORCED_FACTOR = 0.4;
-const DISLIKE_POINTS = -3;
+const DISLIKE_POINTS = -4.5;
 const MAX_ECHOED_WORD_COUNT = 3;
 const MAX_RESTRAINED_MEASURE = 0.45;
 

@@ -16,6 +16,7 @@ const PICK_POINTS = 12;
 const CLASSIC_PAIRING_POINTS = 9;
 const CATALOG_PAIRING_POINTS = 2;
 const SPECIFIC_DISH_FACTOR = 1.4;
+const NO_AFFINITY_POINTS = -2;
 const WEIGHT_MISMATCH_POINTS = -3;
 const MAX_MATCHED_WEIGHT_GAP = 0.2;
 /** Several rules for one plate overlap, so together they count for no more than this. */
@@ -82,6 +83,8 @@ export function scoreMeal(style: Style, foods: readonly Food[]): Evidence[] {
     { topic: 'dish', subject: mainFood.label, points: scoreClassicPairing(style, foods) },
     { points: WEIGHT_MISMATCH_POINTS * gap },
   );
+  if (!evidence.some(({ points }) => points > 0))
+    return [...evidence, { points: NO_AFFINITY_POINTS }];
   if (gap <= MAX_MATCHED_WEIGHT_GAP)
     evidence.push({ topic: 'dishWeight', subject: mainFood.label, points: 0.05 });
   return evidence;

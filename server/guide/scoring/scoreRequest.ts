@@ -19,7 +19,7 @@ const PICK_POINTS = 8;
 const QUALITY_POINTS = 4;
 const NAMED_STYLE_POINTS = 8;
 const SIMILARITY_POINTS = 10;
-const DISLIKED_SIMILARITY_POINTS = -3;
+const DISLIKED_DISTANCE_POINTS = 2;
 /** Smoke, sourness and strength need a reason, so they lose every tie. */
 const ACQUIRED_TASTE_POINTS = -1;
 const STRENGTH_POINTS = -1;
@@ -94,7 +94,10 @@ function scoreNamedStyles(
   const similarities = styleIds.map((styleId) => getSimilarity(styleId, style.id));
   // The most typical style of a group counts as much as the nearest one.
   const similarity = ((similarities[0] ?? 0) + Math.max(...similarities)) / 2;
-  if (isUnwanted(mention)) return { points: DISLIKED_SIMILARITY_POINTS * similarity };
+  if (isUnwanted(mention)) {
+    const points = DISLIKED_DISTANCE_POINTS * (CLOSE_SIMILARITY - Math.max(...similarities));
+    return { topic: 'excludedStyle', subject: label, points };
+  }
   const factor = stance === 'tolerated' ? BACKGROUND_FACTOR : 1;
 
   if (!styleIds.includes(style.id)) {

@@ -6,10 +6,8 @@ import type { ScoredStyle } from './types';
 /** The parts of its score that a style loses as a near twin, and as a relative, of an earlier pick. */
 const TWIN_PENALTY = 0.15;
 const SAME_FAMILY_PENALTY = 0.15;
-/** A style below this part of the top score would only be padding. */
+/** A style below this part of the top score would only be padding, unless any style will do. */
 const MIN_SCORE_RATIO = 0.25;
-/** Below this top score nothing in particular was asked for, and any allowed style will do. */
-const MIN_DECISIVE_SCORE = 3.5;
 
 function measureOverlap({ style: picked }: ScoredStyle, { style }: ScoredStyle): number {
   const twinPenalty = TWIN_PENALTY * rescale(getSimilarity(picked.id, style.id), 0.55, 0.9);
@@ -17,10 +15,13 @@ function measureOverlap({ style: picked }: ScoredStyle, { style }: ScoredStyle):
 }
 
 /** Takes the best style, then the best of the rest after a penalty for resembling earlier picks. */
-export function selectPicks(scoredStyles: readonly ScoredStyle[]): ScoredStyle[] {
+export function selectPicks(
+  scoredStyles: readonly ScoredStyle[],
+  isOpenRequest: boolean,
+): ScoredStyle[] {
   const topScore = Math.max(...scoredStyles.map(({ score }) => score));
   const remaining = scoredStyles.filter(
-    ({ score }) => topScore < MIN_DECISIVE_SCORE || score >= MIN_SCORE_RATIO * topScore,
+    ({ score }) => isOpenRequest || topScore <= 0 || score >= MIN_SCORE_RATIO * topScore,
   );
   const picks: ScoredStyle[] = [];
   while (picks.length < GUIDE_LIMITS.recommendationCount && remaining.length > 0) {

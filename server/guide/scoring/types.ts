@@ -14,6 +14,7 @@ export type RequestTopic =
   | 'drink'
   | 'drinkPick'
   | 'orderedStyle'
+  | 'excludedStyle'
   | 'nearestStyle'
   | 'beerStyle'
   | 'neighbor'

@@ -1,12 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import type { Style } from '@/content/types';
 import type { Recommendation } from '@/data/guide/contract';
 
 import { PAIRING_RULES } from '../scoring/pairingRules';
 import type { Evidence, ScoredStyle, Topic } from '../scoring/types';
 import { findContrast, getComparative } from '../taste/comparatives';
-import { fillPhrasing } from './format';
 import { listNotices, type Situation } from './notices';
 import { PAIRING_PHRASINGS } from './pairingPhrasings';
 import {
@@ -18,15 +15,11 @@ import {
 import { STYLE_ASIDES } from './styleAsides';
 import { TASTE_LINES } from './tasteLines';
 import type { SentencePlan } from './types';
+import { hashToFraction, type UsedWording, writeReason } from './writeReason';
 
 const MAX_SENTENCE_COUNT = 3;
 /** Below this, a rule concerns a garnish and would misdescribe the dish that it names. */
 const MIN_RULE_POINTS = 0.12;
-
-/** The cheapest wording is chosen. Each word that the reason has already used costs 1. */
-const REPEATED_OPENING_COST = 40;
-const REPEATED_PHRASING_COST = 20;
-const GENERAL_PHRASING_COST = 3;
 
 const PHRASINGS: Record<Topic, readonly string[]> = { ...REQUEST_PHRASINGS, ...PAIRING_PHRASINGS };
 
@@ -36,23 +29,14 @@ const ECHOING_TOPICS: readonly Topic[] = [
   'occasion',
   'occasionPick',
   'orderedStyle',
+  'excludedStyle',
   'house',
 ];
 
 type Remark = Evidence & { topic: Topic };
 
 /** What the answer has said so far, so that its reasons do not repeat one another. */
-type History = {
-  firstStyle: Style;
-  topics: Set<Topic>;
-  phrasings: Set<string>;
-  openings: Set<string>;
-};
-
-/** Returns a number from 0 up to 1 that depends only on `text`. */
-function hashToFraction(text: string): number {
-  return createHash('sha256').update(text).digest().readUInt16BE() / 2 ** 16;
-}
+type History = UsedWording & { firstStyle: Style; topics: Set<Topic> };
 
 function isSpeakable(evidence: Evidence, { diets }: Situation): evidence is Remark {
   const { topic, points } = evidence;
@@ -66,6 +50,7 @@ function getPriority({ topic, points }: Remark, history: History): number {
   if (topic === 'comparison') return 200;
   if (topic in PAIRING_RULES) return (history.topics.has(topic) ? 1 : 100) + points;
   if (topic === 'house') return -1;
+  if (topic === 'journalFavorite' || topic === 'journalNeighbor') return 0.9;
   if (topic.startsWith('journal')) return (history.topics.has(topic) ? 0 : 0.5) + points / 100;
   return (topic === 'limit' ? 4 : 1) + points;
 }
@@ -132,51 +117,6 @@ function planReason(
         : [taste, lead ?? aside, support ?? contrast];
   }
   return plans.filter((plan) => plan !== undefined).slice(0, MAX_SENTENCE_COUNT);
-}
-
-function getOpening(sentence: string): string {
-  return sentence.split(/[ ,’]/, 1)[0] ?? '';
-}
-
-function listContentWords(sentence: string): string[] {
-  return (
-    sentence
-      .toLowerCase()
-      .match(/\p{L}{5,}/gu)
-      ?.map((word) => word.slice(0, 5)) ?? []
-  );
-}
-
-function writeReason(
-  plans: readonly SentencePlan[],
-  style: Style,
-  seedText: string,
-  history: History,
-): string {
-  const sentences: string[] = [];
-  for (const { phrasings: generalPhrasings, lines = [], subject, detail } of plans) {
-    const phrasings = [...lines, ...generalPhrasings];
-    const usedOpenings =
-      sentences.length === 0 ? history.openings : new Set(sentences.map(getOpening));
-    const usedWords = new Set(sentences.flatMap(listContentWords));
-    const options = phrasings.map((phrasing) => {
-      const sentence = fillPhrasing(phrasing, { style, subject, detail });
-      const cost =
-        (usedOpenings.has(getOpening(sentence)) ? REPEATED_OPENING_COST : 0) +
-        (history.phrasings.has(phrasing) ? REPEATED_PHRASING_COST : 0) +
-        (lines.includes(phrasing) ? 0 : GENERAL_PHRASING_COST) +
-        listContentWords(sentence).filter((word) => usedWords.has(word)).length +
-        hashToFraction(seedText + sentence);
-      return { phrasing, sentence, cost };
-    });
-    const best = options.reduce((cheapest, option) =>
-      option.cost < cheapest.cost ? option : cheapest,
-    );
-    if (sentences.length === 0) history.openings.add(getOpening(best.sentence));
-    history.phrasings.add(best.phrasing);
-    sentences.push(best.sentence);
-  }
-  return sentences.join(' ');
 }
 
 export function composeReasons(

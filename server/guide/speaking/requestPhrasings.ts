@@ -62,6 +62,11 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'In the {subject} line, this is well worth a glass.',
     'If it’s {subject} you want, this is a good place to look.',
   ],
+  excludedStyle: [
+    'With {subject} off the table, I’d go this way.',
+    'It’s a long way from {subject}, which I gather is the point.',
+    'Nobody will mistake this for {subject}.',
+  ],
   nearestStyle: [
     'I don’t list {subject} on its own, and this is its nearest relative.',
     'The closest I have to {subject} is {aStyle}.',
@@ -177,7 +182,9 @@ export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
 /** `{subject}` is the first pick and `{detail}` a comparative. */
 export const CONTRAST_PHRASINGS = [
   'Take it over the {subject} if you’d like something {detail}.',
-  'It does the same job as the {subject}, only {detail}.',
+  'It suits the same moment as the {subject}, but it’s {detail}.',
+  'I’ve put it in as a {detail} alternative to the {subject}.',
+  'Between this and the {subject}, this one’s {detail}.',
   'Compared with the {subject}, this is the {detail} way to go.',
   'If the {subject} sounds close but you want it {detail}, here you are.',
 ];

@@ -38,7 +38,8 @@ export const FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'roasty, roasted',
     nouns: 'roast, roastiness',
-    paraphrases: 'burnt, charred, burnt toast, dark malt, roasted malt, roasted barley, charcoal',
+    paraphrases: `burnt, charred, burnt toast, dark malt, roasted malt, roasted barley, charcoal,
+      a bit of roast, some roast`,
     complaints: 'ashy',
     qualities: ['roasty'],
     picks: [

@@ -12,7 +12,7 @@ export const FRUIT_FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'citrusy, zesty',
     nouns: 'citrus',
-    paraphrases: 'zest',
+    paraphrases: 'zest, citrussy',
     qualities: ['citrus'],
     picks: [
       'witbier',

@@ -53,7 +53,8 @@ export const CUES = {
     upsets my stomach, send it back, sending it back, spit it out, poured it out, down the drain,
     drain pour, count me out, I'm out, I'll pass, bother me, bothers me, my enemy, my nemesis,
     my nightmare, is banned, are banned, wear me out, wears me out, can get lost, not my scene,
-    not my vibe, isn't my vibe, aren't my vibe, not it, ain't it, like soap, was a mistake`,
+    not my vibe, isn't my vibe, aren't my vibe, not it, ain't it, like soap, was a mistake, is bad,
+    are bad`,
   /** Accepts the terms that follow without asking for them. */
   tolerance: `don't mind, doesn't mind, don't hate, don't dislike, don't care, doesn't matter,
     no matter, fine with, okay with, ok with, no problem with, nothing against, not opposed to,
@@ -61,7 +62,11 @@ export const CUES = {
     not necessarily`,
   /** Accepts the terms before it without asking for them. */
   acceptance: `is fine, are fine, is okay, are okay, is ok, are ok, is alright, doesn't bother me,
-    don't bother me, is no problem, isn't a problem, not a problem, not an issue, isn't an issue`,
+    don't bother me, is no problem, isn't a problem, not a problem, not an issue, isn't an issue, not bad, isn't bad,
+    aren't bad`,
+  /** Takes back a dislike that was stated earlier. */
+  retraction: `another chance, second chance, another go, another try, another shot, want to try one,
+    like to try one, change my mind, convert me, win me over, prove me wrong`,
   excess: 'too, overly, excessively, too much, too many, over the top',
   sufficiency: 'enough',
   less: `less, fewer, lower, least, lowest, low, low on, low in, minimal, not as, not so, isn't as,
@@ -82,7 +87,8 @@ export const CUES = {
     no clue, why not, not only, not just, never too, no such thing as too, can't be too,
     wouldn't mind, wouldn't say no to, won't say no to, never say no to, not afraid of,
     not scared of, never had a, never had an, never tried a, never tried an, haven't had a,
-    don't hold back, not gonna lie, don't judge, the more, if not, or not`,
+    don't hold back, not gonna lie, don't judge, the more, if not, or not, nothing I love more than,
+    nothing I like more than`,
   and: 'and, plus, also',
   or: 'or, nor',
   with: 'with',
@@ -94,7 +100,7 @@ export const CUES = {
     cut through, cuts through, what beer with, which beer with, best beer with, good beer with, eat,
     eating, ate, having, making, made, cooking, cooked, baking, serving, ordered, ordering,
     snacking on, munching, plate of, bowl of, slice of, piece of, bar of, box of, bag of,
-    eating something, having something, cooking something, making something, with something`,
+    eating something, having something, cooking something, making something, with something, trimmings`,
   /** Says that the word before it describes food. */
   meal: `food, dish, meal, cuisine, restaurant, place, takeout, takeaway, sauce, glaze, dressing,
     marinade, rub, crust, crusted, frosting, topping, platter, feast, buffet, leftovers`,

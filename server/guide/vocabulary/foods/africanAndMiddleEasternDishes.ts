@@ -75,7 +75,7 @@ export const AFRICAN_AND_MIDDLE_EASTERN_DISHES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: 'injera, doro wat, wat, tibs, kitfo, shiro, misir wat, zigni',
+    terms: 'injera, doro wat, tibs, kitfo, shiro, misir wat, zigni',
     prominence: 3,
     weight: 4,
     traits: ['heat', 'spice', 'acid'],

@@ -52,7 +52,7 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['rauchbier', 'american-porter', 'english-porter', 'schwarzbier', 'doppelbock'],
   },
   {
-    terms: 'roasted, roast, oven-roasted, spit-roasted, caramelized, browned',
+    terms: 'roasted, oven-roasted, spit-roasted, caramelized, browned',
     prominence: 1,
     weight: 3,
     traits: ['browned'],
