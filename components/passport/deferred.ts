@@ -1,1 +1,2 @@
-export {};
+export { PassportScreen } from './PassportScreen';
+export { StampLanding } from './StampLanding';
