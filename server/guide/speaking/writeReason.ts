@@ -14,7 +14,7 @@ const GENERAL_PHRASING_COST = 3;
 export type UsedWording = { phrasings: Set<string>; openings: Set<string> };
 
 /** Returns a number from 0 up to 1 that depends only on `text`. */
-function hashToFraction(text: string): number {
+export function hashToFraction(text: string): number {
   return createHash('sha256').update(text).digest().readUInt16BE() / 2 ** 16;
 }
 
