@@ -21,6 +21,9 @@ function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
 export const useBookmarksStore = createStoreHook((stores) => stores.bookmarks);
 export const useCompareStore = createStoreHook((stores) => stores.compare);
 export const useDraftStore = createStoreHook((stores) => stores.draft);
+export const useGuideQuotaStore = createStoreHook((stores) => stores.guideQuota);
+export const useGuideRequestStore = createStoreHook((stores) => stores.guideRequest);
+export const useGuideThreadStore = createStoreHook((stores) => stores.guideThread);
 export const useJournalListStore = createStoreHook((stores) => stores.journalList);
 export const useJournalStore = createStoreHook((stores) => stores.journal);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);

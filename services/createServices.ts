@@ -4,6 +4,7 @@ import { createHttpAnalytics } from './analytics/httpAnalytics';
 import { subscribeToAppState } from './device/appState';
 import { deviceConnectivity } from './device/connectivity';
 import { device, systemClock } from './device/device';
+import { createHttpGuideClient } from './guide/httpGuideClient';
 import type { Services } from './types';
 
 /** Creates the real services. Without `serverUrl` the app makes no network request. */
@@ -15,7 +16,7 @@ export function createServices(serverUrl: string | undefined): Services {
     analytics: serverUrl
       ? createHttpAnalytics({ serverUrl, clock: systemClock, subscribeToBackground })
       : null,
-    guideClient: null,
+    guideClient: serverUrl ? createHttpGuideClient(serverUrl) : null,
     connectivity: deviceConnectivity,
     clock: systemClock,
     device,

@@ -5,6 +5,9 @@ import { bindAnalyticsToConsent, hasAnalyticsConsent } from './analyticsConsent'
 import { createCompareStore } from './compareStore';
 import { createDataStores } from './createDataStores';
 import { createDeleteWithUndo } from './deleteWithUndo';
+import { createGuideQuotaStore } from './guideQuotaStore';
+import { createGuideRequestStore } from './guideRequestStore';
+import { createGuideThreadStore } from './guideThreadStore';
 import { createJournalListStore } from './journalListStore';
 import { createSnackbarStore } from './snackbarStore';
 import { createStampLandingStore } from './stampLandingStore';
@@ -20,6 +23,8 @@ export function createStores(services: Services) {
   };
   const dataStores = createDataStores({ ...services, track });
   const snackbar = createSnackbarStore();
+  const guideQuota = createGuideQuotaStore(dataStores.gateway);
+  const guideThread = createGuideThreadStore({ ...dataStores, snackbar });
   if (services.analytics) bindAnalyticsToConsent(services.analytics, dataStores.settings);
 
   return {
@@ -29,6 +34,15 @@ export function createStores(services: Services) {
     snackbar,
     deleteWithUndo: createDeleteWithUndo(dataStores.journal, snackbar),
     compare: createCompareStore(),
+    guideQuota,
+    guideThread,
+    guideRequest: createGuideRequestStore({
+      ...dataStores,
+      services,
+      guideQuota,
+      guideThread,
+      track,
+    }),
     journalList: createJournalListStore(),
     stampLanding: createStampLandingStore(),
     styleList: createStyleListStore(),

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { GuideScreen as default } from '@/components/guide/GuideScreen';
