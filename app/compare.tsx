@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CompareScreen as default } from '@/components/compare/CompareScreen';
