@@ -20,7 +20,7 @@ const MAX_COMPLAINT_MEASURE = 0.4;
 
 type RatedStyle = { style: Style; meanRating: number; bestRating: number };
 
-export type Palate = {
+type Palate = {
   ratedStyles: RatedStyle[];
   /** From -1 (the notes complain of it) to 1 (the notes praise it). */
   opinions: Map<QualityId, number>;

@@ -37,6 +37,8 @@ export const WORD_REPLACEMENTS: Record<string, string> = {
   choccy: 'chocolate',
   barbeque: 'barbecue',
   alc: 'alcohol',
+  germans: 'german',
+  brits: 'british',
   desert: 'dessert',
   stake: 'steak',
   muscles: 'mussels',
