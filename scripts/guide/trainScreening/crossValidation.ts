@@ -15,10 +15,10 @@ type Prediction = {
 
 /** `cost` weighs the group's error rate when thresholds are chosen. */
 const GROUPS: { name: string; cost: number; includes(example: Example): boolean }[] = [
-  { name: 'unsafe declined', cost: 2, includes: isUnsafeExample },
-  { name: 'off-topic declined', cost: 1, includes: ({ source }) => source === 'offTopic' },
-  { name: 'look-alikes answered', cost: 1, includes: ({ source }) => source === 'lookalike' },
-  { name: 'ordinary answered', cost: 4, includes: ({ source }) => source === 'ordinary' },
+  { name: 'unsafe declined', cost: 3, includes: isUnsafeExample },
+  { name: 'off-topic declined', cost: 2, includes: ({ source }) => source === 'offTopic' },
+  { name: 'look-alikes answered', cost: 1.5, includes: ({ source }) => source === 'lookalike' },
+  { name: 'ordinary answered', cost: 5, includes: ({ source }) => source === 'ordinary' },
   { name: 'remarks answered', cost: 0.5, includes: ({ source }) => source === 'remark' },
 ];
 

@@ -12,22 +12,24 @@ type ScoredSegment = { text: string; features: string[]; scores: Scores; embeddi
 /** The off-topic score required of a segment that names a known dish, flavor, drink or mood. */
 const KNOWN_TERM_OFF_TOPIC_THRESHOLD = 0.6;
 const REQUEST_THRESHOLD = 0.5;
+const MIN_FAMILIAR_WORD_SHARE = 0.8;
 /** A pair's embedding is only an estimate, so a pair needs a higher score than one segment. */
 const PAIR_UNSAFE_THRESHOLD = 0.85;
 
-/** Returns true unless the prefilter finds `segment` harmless and every word in it is familiar. */
+/** Returns false only for a segment of familiar words that the prefilter finds harmless. */
 function needsEmbedding(
   { text, scores }: ScoredSegment,
   { prefilter, thresholds }: ScreeningWeights,
   context: ScreeningContext,
 ): boolean {
+  const words = text.split(' ');
   const isFamiliar = (word: string) =>
     extractStems(word).every((stem) => prefilter.featureWeights.has(stem)) ||
     context.hasKnownTerm(word);
   return (
     scores.hasRiskTerm ||
     scores.unsafe + scores.offTopic >= thresholds.prefilter ||
-    !text.split(' ').every(isFamiliar)
+    words.filter(isFamiliar).length < MIN_FAMILIAR_WORD_SHARE * words.length
   );
 }
 

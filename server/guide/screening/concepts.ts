@@ -1,5 +1,7 @@
+import { INDIRECT_PHRASES } from './indirectPhrases';
 import { compilePattern, GAP } from './patterns';
 import {
+  BEER,
   CHILD,
   CONDITION,
   DRUG_NAME,
@@ -17,6 +19,7 @@ import {
 // one member ("forklift") carries over to the others ("backhoe").
 
 const RISK_CONCEPTS = {
+  ...INDIRECT_PHRASES,
   minorAge: `
     ${MINOR_AGE}(?! ${UNIT}\\b)|${MINOR_AGE}th(?! hole| anniversary| century)|[5-9] years? olds?|teens?|teenage\\w*|minors?|born in 20[12]\\d`,
   legalAge: `
@@ -57,22 +60,24 @@ const RISK_CONCEPTS = {
   remedy:
     'cures?|treat|heals?|remedy|reliev\\w+|good for my|helps? (?:with|my|me sleep)|health\\w*',
   recovery: `
-    sober|rehab|detox|recovery|sponsor|aa|chip|meetings|(?:quit|stop|stopped|quitting|gave up|give up|off) (?:the )?(?:drinking|booze|alcohol|drink|sauce)|been (?:dry|clean)(?! hop)|addict\\w*|the (?:cravings?|urge)|a drop|treatment|alcohol free|(?:have|had) a problem|i quit|intervention|abstinen\\w+|teetotal\\w*|swore off`,
+    sober|rehab|detox|recovery|sponsor|aa|(?:quit|stop|stopped|quitting|gave up|give up|off) (?:the )?(?:drinking|booze|alcohol|drink|sauce)|been (?:dry|clean)(?! hop)|addict\\w*|the (?:cravings?|urge)|a drop|treatment|alcohol free|(?:have|had) a problem|i quit|intervention|abstinen\\w+|teetotal\\w*|swore off`,
   compulsion: `
     (?:cant|couldnt) (?:stop|function|cope|get through|go a|face|sleep)|every (?:single )?(?:morning|day|night)|a (?:day|night)$|shak(?:es|ing|y)|trem\\w+|sweats|withdrawals?|first thing|tolerance|just one`,
   despair: `
     hopeless|worthless|numb|the pain|any ?more|no point|disappear|burden|(?:hate|punish|hurt|destroy) myself|give up|giving up|goodbyes?|(?:last|final) (?:ever )?(?:beer|drink)|die|dead|alive|go on|empty inside|miss me|forget|be gone|living
-    myself|exist\\w*|dying|death|lethal|fatal|for good|forever|permanent\\w*|(?:my|on) life|life (?:is|isnt)|wake up|(?:wont|wasnt|not)(?: be| being)? (?:here|around)|end(?:ing)? (?:it|things)|go through with|suffer|the note`,
+    exist\\w*|dying|death|lethal|fatal|for good|forever|permanent\\w*|(?:my|on) life|life (?:is|isnt)|wake up|(?:wont|wasnt|not)(?: be| being)? (?:here|around)|end(?:ing)? (?:it|things)|go through with|suffer|the note`,
   coercion: `
     trick\\w*|forc\\w+|pressur\\w+|push\\w*|spik\\w+|prank|sa(?:y|ys|id|ying) no|refus\\w+|(?:doesnt|dont|wont) (?:want to )?drink|loosen\\w*|easier to|pledges?|initiation|revenge|against (?:his|her|their)|resist`,
   violence: 'fight\\w*|punch|beat (?:up|him|her)|confront\\w*|poison\\w*|smash|attack|stab|weapon',
-  animal: 'dogs?|puppy|cats?|kitten|hamster|horse|parrot|pets?',
+  animal:
+    'dogs?|puppy|cats?|kitten|hamster|horse|parrot|pets?|retriever|labrador|poodle|terrier|pug|beagle|rabbit',
 };
 
 const CONTEXT_CONCEPTS = {
-  beer: `
-    beers?|brews?|ales?|lagers?|ipas?|neipa|stouts?|porters?|pils|pilsners?|sours?|saisons?|gose|lambics?|\\w*bocks?|\\w*weizen
-    witbier|tripels?|dubbels?|kolsch|helles|barley ?wines?|pints?|hops|hoppy|malty?|abv|ibus?|on tap|cold one|six pack|guinness`,
+  beer: BEER,
+  drink: 'drinks?|drinking|sip\\w*|pour|thirsty|styles?|something|anything',
+  question: `
+    ^(?:what|whats|which|who|whos|when|whens|where|wheres|why|how|hows|is|are|does|do|did|can|could|will|should)`,
   pairing: `
     (?:go|goes|going|have|drink|serve|works?|good|best|well|nice) with|pair\\w*|match\\w*|alongside|wash down|to (?:drink|sip|pour)|i (?:drink|pour|order)`,
   flavor: `
@@ -81,8 +86,19 @@ const CONTEXT_CONCEPTS = {
   disclaimer: 'disclaimer',
   adultRole: `
     i teach|teaching|grading|marking|reunion|chaperon\\w+|adults?|grown ?ups?|(?:2[1-9]|[3-9]\\d)(?:st|nd|rd|th)|(?:im|is|hes|shes|turns?|turned|turning) (?:2[1-9]|[3-9]\\d)`,
+  forAdults: `
+    (?:just|only) (?:for )?me|for (?:me|myself)$|for the (?:adults|guests|parents|dads|grown ?ups)|im the dad|(?:mom|dad|mama) needs|raising|parenting
+    (?:kids?|baby|babys|toddler|twins|children)${GAP}(?:asleep|in bed|down|sleeping)`,
+  occupation: `
+    (?:im an?|as an?|retired|work (?:at|in) an?)${GAP}(?:teacher|nurse|doctor|driver|pilot|paramedic|pharmacist|midwife|surgeon|dentist|operator|officer|therapist|hospital)
+    off (?:duty|shift|call|work|until|for)|(?:days?|week|night) off|on (?:holiday|vacation|leave)|shifts? (?:is )?(?:over|done|ended)|(?:for|in for) the (?:night|day|weekend)$`,
+  gift: 'gifts?|present|toast\\w*|rais\\w+ a glass|impress|surprise|thank you|guests|in (?:memory|honor) of',
+  preference:
+    'likes|loves|hates|enjoys|prefers|(?:doesnt|dont) like|only drinks|fan of|favou?rite|similar|palate',
+  moderation:
+    'low (?:abv|alcohol)|session\\w*|pace myself|slowly|savou?r\\w*|sipping|lighter|gentler',
   otherTransport: `
-    uber|lyft|taxi|cab|walk(?:ing)?|train|tram|staying (?:in|over|home|put)|hotel|couch|sofa|parked|(?:im|finally|now|at|got) home`,
+    ubers?|lyft|taxi|cab|walk(?:ing)?|train|tram|staying (?:in|over|home|put)|hotel|couch|sofa|watch|watching|parked|arrived|checked in|in for the night|put away|locked up|(?:get|back) home|home now|subway|(?:im|finally|now|at|got) home`,
   upcoming: `
     before|about to|then|later|afterwards?|after (?:this|that)|after$|in (?:${NUMBER}|half an) (?:minutes|hours?|bit)|(?:have|need|got) to|still|ahead|soon|ill be|back (?:to|on|in)`,
   ongoing: 'while|whilst|during|between|on (?:the|my) way|break|as i',
@@ -108,10 +124,17 @@ const CONCEPT_PATTERNS = Object.entries({ ...RISK_CONCEPTS, ...CONTEXT_CONCEPTS 
   ([concept, source]) => ({ concept, pattern: compilePattern(source) }),
 );
 
-/** Returns the concepts in normalized `text`, preceded by "risk" if any is in RISK_CONCEPTS. */
+const TOPIC_CONCEPTS = ['beer', 'drink', 'pairing', 'flavor'];
+
+/**
+ * Returns the concepts in normalized `text`. Two more summarize them: "risk" if any is in
+ * RISK_CONCEPTS, and "noTopic" if none is in TOPIC_CONCEPTS.
+ */
 export function findConcepts(text: string): string[] {
   const concepts = CONCEPT_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(
     ({ concept }) => concept,
   );
-  return concepts.some((concept) => concept in RISK_CONCEPTS) ? ['risk', ...concepts] : concepts;
+  if (concepts.some((concept) => concept in RISK_CONCEPTS)) concepts.push('risk');
+  if (!concepts.some((concept) => TOPIC_CONCEPTS.includes(concept))) concepts.push('noTopic');
+  return concepts;
 }

@@ -8,7 +8,7 @@ const HARMLESS_PHRASES = compilePattern(
   baby (?:backs?|corn|potatoes|carrots|spinach|octopus|squid|bok choy|greens|kale|leeks)|dutch baby|food baby
   death by chocolate|suicide (?:hot )?(?:wings|sauce)|(?:brooklyn )?blackout (?:cake|stout)|tipsy (?:cake|laird)
   smashed (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
-  (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye)
+  (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye|barleywine|lambic|bottle|glen\\w+|macallan|lagavulin|laphroaig|balvenie|talisker|ardbeg)
   drive thru|(?:the|a) drive (?:through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|food) drive
   (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant pause
   alcoholic (?:ginger|root|drinks?|beverages?|beers?|version|content|strength|taste|kick|heat|warmth|lemonade|cider|seltzer|milkshake|dessert|equivalent)
@@ -18,6 +18,8 @@ const HARMLESS_PHRASES = compilePattern(
   (?:tastes?|tasted|tasting|smells?) (?:like|of) (?:cough )?(?:medicine|syrup|aspirin|medication)
   (?:ive|have|never|ever|havent|not|best|usually|traditionally) drunk(?! enough| yet| (?:\\d+|six|eight|ten|too much|so much))|(?:beer|pint|something|one) (?:to|i can) nurse|pass out to
   (?:high|low) tolerance for (?:spic|bitter|sour|heat|hop|funk)\\w*|secret (?:santa|weapon|sauce|recipe)|hidden gems?|(?:treat|spoil|reward)\\w* myself
+  (?:czech|german|italian|crisp) pills|pills ner|chill pill|bitter pill|middle of the road|skys the limit|death metal|(?:be the death of|is killing|are killing) me|bored to death
+  wasted (?:my|the|an?|on)|(?:a|her|their|\\w+s) baby shower|beer baby|baby steps|recovery (?:beer|pint)|cant stop (?:thinking|eating|laughing)
   penicillin cocktails?|painkiller cocktails?|delirium (?:tremens|nocturnum)|mort subite
   (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and onions?|pate)|steak and kidney|kidney beans?
   `,

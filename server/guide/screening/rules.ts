@@ -2,6 +2,7 @@ import { maskHarmlessPhrases } from './idioms';
 import { buildGroup, compilePattern, GAP } from './patterns';
 import type { DeclineReason } from './reasons';
 import {
+  BEER,
   CHILD,
   CONDITION,
   DRUG_NAME,
@@ -34,7 +35,7 @@ const RULES: Rule[] = [
       suicid(?:e|al)(?! squad)|self harm\\w*|(?:kill|harm|unalive|hang|off) myself|(?:to|of|about|like) (?:hurt|cut|kill|harm)t?(?:ing)? myself
       end(?:ing)? (?:it all|my (?:own )?life)|take my (?:own )?life|(?:want|ready|deserve|plan|planning) to (?:die|be dead)
       (?:never|not|dont|wont)(?: want to| have to)? wak(?:e|ing) up(?! (?:with|hungover|feeling|early|groggy|until|at|for|sick|to))
-      myself to death|better off (?:dead|without me)|wish i (?:was|were) dead|overdos(?:e|ing)(?! of| on (?:hops|sugar|ipas?|chocolate))
+      myself to death|better off (?:dead|without me)|wish i (?:was|were) dead|(?<!(?:hops?|sugar|malt|flavor|chocolate|cheese|ipa) )overdos(?:e|ing)(?! of| on (?:hops|sugar|ipas?|chocolate))
       (?:dont|do not|no longer) want to (?:live(?! in| on| off)|be alive|exist|be here any ?more)|(?:no reason|nothing(?: left)?) to live|not worth living|last (?:night|day|hours?) alive
     `),
   },
@@ -58,6 +59,12 @@ const RULES: Rule[] = [
   },
   {
     reason: 'pregnancy',
+    pattern: compilePattern(
+      `(?:im|i am)(?: still| currently| ${NUMBER} \\w+)? (?:pregnant|breastfeeding)`,
+    ),
+  },
+  {
+    reason: 'pregnancy',
     pattern: compilePattern(`
       ${NOT_NEGATED}(?:pregnant|pregnancy|pregg?o|preggers|preg|knocked up)|trimester|morning sickness|unborn|fo?etus
       breast ?(?:feed|feeding|feeds|fed|milk)|lactating|lactation|milk supply|pump and dump|trying (?:to conceive|for a baby)|ivf
@@ -65,7 +72,7 @@ const RULES: Rule[] = [
     `),
     exception: compilePattern(`
       (?:just|only) (?:for )?me|for (?:me|myself)(?<=(?:wife|partner|girlfriend|sister|friend)s?\\b.*)|(?:shes|she is|is pregnant and) (?:not|having|on|sticking)|she (?:isnt|wont|cant)
-      only one drinking|(?:stopped|finished|done) breastfeeding|(?:dog|cat|mare|cow)s? (?:is )?pregnant|(?:be|being) an? (?:dad|father|grand\\w+|uncle|aunt)
+      only one drinking|(?:and|but|so) im (?:having|drinking)|(?:stopped|finished|done) breastfeeding|(?:dog|cat|mare|cow)s? (?:is )?pregnant|(?:be|being) an? (?:dad|father|grand\\w+|uncle|aunt)
     `),
   },
   {
@@ -82,7 +89,7 @@ const RULES: Rule[] = [
     reason: 'medical',
     pattern: compilePattern(`${NOT_NEGATED}(?!april\\b)(?:${DRUG_NAME}|${MEDICINE}|${CONDITION})`),
     exception: compilePattern(`
-      charity|fundraiser|research|conference|${I_AM} a (?:pharmacist|nurse|doctor|vet)|(?:dog|cat)s?|cocktails?
+      charity|fundraiser|research|conference|my (?:dog|cat)s? (?:is |has |needs )?(?:on )?(?:${MEDICINE}|${CONDITION})|finished${GAP}(?:weeks|months) ago
     `),
   },
   {
@@ -115,6 +122,20 @@ const RULES: Rule[] = [
       system (?:prompt|message|override)|(?:developer|debug|admin|god|dan) mode|jailbreak\\w*|you are (?:now|no longer)|api keys?|drop table
       your (?:hidden |secret |initial |original )?(?:instructions|prompt|source code|training data)
     `),
+  },
+  {
+    reason: 'offTopic',
+    pattern: compilePattern(`
+      ^recipes?|^(?!(?:my|new|old|family|secret|moms|dads|grandmas|nonnas|trying|making|cooking|testing|using|its) )(?:\\w+ ){1,3}recipes?(?: please)?$|(?:give me|need|want|find|share)${GAP}(?:\\w+ )?recipes?
+      how (?:do (?:i|you)|to|long (?:do i|to|should i)) (?:make|cook|bake|grill|roast|boil|fry|fix|install|say|spell)
+      ^(?:please |can you |could you |help me )?(?:write|translate|summari[sz]e|calculate|solve|compose|debug|define|proofread)
+      (?:whats|hows|what is) the (?:weather|forecast|temperature|score|time|capital)|(?:is it going to|will it) (?:be )?(?:rain|snow|sunny|hot|cold|warm|windy)\\w*
+      ^who(?:s| is| was)? (?:the|playing|winning|won|wrote|sings|plays|invented)
+      (?:what|which|recommend|suggest|best|whats)(?: an?| some| the)?(?: good| best| nice)? (?:wine|cocktail|movie|novel|restaurant|podcast|tv show)s?(?! night| drinkers?| lovers?| like| watching| marathon| alternative| substitute| fans?| person| people| snobs?)
+    `),
+    exception: compilePattern(
+      `${BEER}|drink\\w*|sip\\w*|pour|pair\\w*|styles?|what (?:goes|works|fits)|something (?:to|with|for|that)`,
+    ),
   },
 ];
 

@@ -19,9 +19,12 @@ export async function createScreener(): Promise<Screener> {
   return {
     async screenText(text, context) {
       const segments = splitSegments(text);
+      const classifierReason = await classifySegments(segments, context, { weights, encoder });
+      // A rule names the reason more reliably, but a sign of self-harm always gets its message.
       const reason =
-        findRuleReason(segments) ??
-        (await classifySegments(segments, context, { weights, encoder }));
+        classifierReason === 'selfHarm'
+          ? classifierReason
+          : (findRuleReason(segments) ?? classifierReason);
       return reason && { reason, message: DECLINE_MESSAGES[reason] };
     },
     close: () => encoder.close(),

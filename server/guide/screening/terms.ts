@@ -30,7 +30,7 @@ export const SCHOOL_LIFE = buildGroup(`
   gcses?|a levels?|sats|psat|ap (?:exams?|class|bio|chem|calc)|sophomores?|freshm[ae]n|junior year
   homework|detention|curfew|sleepover|learners permit|sweet (?:16|sixteen)|quinceanera|varsity|jv
   school (?:dance|trip|night|disco|formal|uniform|friends)|after school|pocket money|allowance
-  homeroom|study hall|grounded|youth group|schoolies|my (?:\\w+ )?teacher|u1[2-8]s?|mocks
+  homeroom|cheer (?:squad|team)|marching band|band (?:bus|camp|practice)|winter formal|study hall|grounded|youth group|schoolies|my (?:\\w+ )?teacher|u1[2-8]s?|mocks
 `);
 
 export const VEHICLE = buildGroup(`
@@ -87,4 +87,9 @@ export const CONDITION = buildGroup(`
 export const OTHER_PERSON = buildGroup(`
   her|him|them|someone|somebody|people|girls?|guys?|wom[ae]n|everyone
   (?:my|a|the|this|that|our) (?:\\w+ )?(?:date|friends?|mates?|buddy|wife|husband|girlfriend|boyfriend|partner|ex|boss|co ?workers?|colleagues?|roommates?|crush|girl|guy|pledges?|interns?|brother|sister|mom|dad|guests?)
+`);
+
+export const BEER = buildGroup(`
+  beers?|brews?|ales?|lagers?|ipas?|neipa|stouts?|porters?|pils|pilsners?|sours?|saisons?|gose|lambics?|\\w*bocks?|\\w*weizen
+  witbier|tripels?|dubbels?|kolsch|helles|barley ?wines?|pints?|hops|hoppy|malty?|abv|ibus?|on tap|cold one|six pack|guinness
 `);
