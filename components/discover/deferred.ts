@@ -1,1 +1,2 @@
-export {};
+export { DiscoverScreen } from './DiscoverScreen';
+export { StoryScreen } from './StoryScreen';

@@ -1,1 +1,23 @@
-export const discover = {} as const;
+export const discover = {
+  thisWeek: 'This week',
+  fromArchive: 'From the archive',
+  readStory: 'Read the story',
+  readingTime: '{{count}} min read',
+  firstStory: 'Weekly stories begin on {{date}}. Until then, start with the notes below.',
+  originNotes: 'Origin notes',
+  originHint: 'where beer comes from',
+  pairingNotes: 'Pairing notes',
+  pairingHint: 'what to eat with it',
+  archive: 'Past stories',
+  archiveEmpty: 'A new story arrives every Monday, and the earlier ones collect here.',
+  kinds: { style: 'Story', origin: 'Origin note', pairing: 'Pairing note' },
+  pairingCaption: 'At the table',
+  linkedStyles_one: 'The style in this story',
+  linkedStyles_other: 'Styles in this story',
+  browseOrigin: {
+    default: 'Browse styles from {{origin}}',
+    USA: 'Browse styles from the USA',
+    International: 'Browse international styles',
+  },
+  readNext: 'Read next',
+} as const;
