@@ -1,10 +1,10 @@
 // The package ships no usable types. These are the props that the app passes.
 declare module 'react-native-switch-selector' {
-  import type { Component, ReactNode } from 'react';
+  import type { Component } from 'react';
   import type { TouchableOpacityProps } from 'react-native';
 
   type SwitchSelectorProps<Value> = {
-    options: { value: Value; customIcon: ReactNode }[];
+    options: { value: Value }[];
     /** The index selected at mount. */
     initial: number;
     /** The selected index. Changing it also calls `onPress`. */

@@ -32,7 +32,7 @@ export function AboutScreen() {
             {t('common.ageGate.tagline')}
           </Text>
           <Text variant="meta" color="textMuted" selectable>
-            {t('settings.about.version', { version: Constants.expoConfig?.version })}
+            {t('settings.about.version', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
         </Card>
         <Section title={t('settings.about.responsibleDrinking')}>

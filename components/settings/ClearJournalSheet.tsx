@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -13,6 +13,9 @@ import { getStorageErrorCode } from '@/services/storage/StorageError';
 
 import { IconList } from './IconList';
 
+/** Keeps the second tap of a double tap on the Settings row from confirming. */
+const CONFIRM_DELAY_MS = 500;
+
 function describeClearError(error: unknown): string {
   return getStorageErrorCode(error, 'write_failed') === 'newer_version'
     ? t('common.storageErrors.newer_version')
@@ -26,6 +29,12 @@ export function ClearJournalSheet({ onClose }: { onClose(): void }) {
   const runExclusively = useExclusiveTask();
   const [notice, setNotice] = useState<ExportOutcome | null>(null);
   const { pendingFormat, exportJournal } = useJournalExport(setNotice);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function confirmClear() {
     try {
@@ -69,7 +78,7 @@ export function ClearJournalSheet({ onClose }: { onClose(): void }) {
           {
             label: t('settings.clear.action'),
             variant: 'danger',
-            disabled: pendingFormat !== null,
+            disabled: !hasDelayElapsed || pendingFormat !== null,
             testID: 'clear-confirm',
             onPress: () => runExclusively(confirmClear),
           },

@@ -90,7 +90,7 @@ export const settings = {
     lastBackup: 'Last backup: {{date}}',
     noBackup: 'No backup yet',
     uninstallWarning:
-      'There’s no account: your data is lost if the app is uninstalled. Keep a backup somewhere other than this phone.',
+      'There’s no account: your data is lost if the app is uninstalled. Keep a backup off this phone.',
     restore: 'Restore',
     restoreHint: 'From a Hopstamp backup',
     import: 'Import',
@@ -150,7 +150,7 @@ export const settings = {
       title: 'The Guide',
       status: 'Only when you ask',
       summary:
-        'The server uses your request and tastings to answer, and keeps neither. It keeps a count of your requests for {{days}} days, for the daily limit, and never your IP address.',
+        'The server uses your request and tastings to answer, and keeps neither. To count the daily limit, it keeps the date and an unreadable fingerprint of each request for {{days}} days. It never keeps your IP address.',
       request: 'Your request',
       requestDetail: 'What you typed, up to {{length}} characters',
       entriesOn: 'Your latest tastings (on)',

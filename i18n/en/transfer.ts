@@ -73,7 +73,7 @@ export const transfer = {
   },
   columns: {
     title: 'Which column is which',
-    footnote: 'Other columns, such as venues and locations, are left out.',
+    footnote: 'Other columns, such as venues, are left out.',
     fields: {
       beer: 'Beer',
       brewery: 'Brewery',

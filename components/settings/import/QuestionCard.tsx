@@ -6,18 +6,19 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { DatePickerChip } from '@/components/ui/DatePickerChip';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/data/dates';
 import { useToday } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
-import { formatDate } from '@/i18n/format';
+import { formatRelativeDate } from '@/i18n/format';
 import { describeQuestion } from '@/services/import/messages';
 import type { ImportOptions, ImportQuestion } from '@/services/import/types';
 
 import { formatRatingScale } from './ColumnSettings';
 
-function getChoices(
-  question: ImportQuestion,
-): { value: ImportQuestion['answer']; label: string }[] {
+type Choice = { value: ImportQuestion['answer']; label: string };
+
+function getChoices(question: ImportQuestion, today: LocalDate): Choice[] {
   switch (question.kind) {
     case 'dateOrder':
       return question.choices.map((value) => ({
@@ -34,7 +35,10 @@ function getChoices(
     case 'fallbackDate':
       return [
         { value: null, label: t('importMessages.questions.fallbackDate.skip') },
-        { value: question.suggestion, label: formatDate(question.suggestion, 'dayYear') },
+        ...Array.from(new Set([question.suggestion, today]), (value) => ({
+          value,
+          label: formatRelativeDate(value, today),
+        })),
       ];
   }
 }
@@ -59,7 +63,7 @@ export function QuestionCard({
   const { colors } = useTheme();
   const today = useToday();
   const prompt = describeQuestion(question);
-  const choices = getChoices(question);
+  const choices = getChoices(question, today);
   // `question.answer` lags behind `options` while the preview is recomputed.
   const answer = options[question.kind];
   const isAnswered = answer !== undefined;
