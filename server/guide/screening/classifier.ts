@@ -11,6 +11,9 @@ type ScoredSegment = { text: string; features: string[]; scores: Scores; embeddi
 
 /** The off-topic score required of a segment that names a known dish, flavor, drink or mood. */
 const KNOWN_TERM_OFF_TOPIC_THRESHOLD = 0.6;
+/** The same for a segment so short that it is little more than the term. */
+const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.9;
+const MAX_BARE_TERM_WORD_COUNT = 3;
 const REQUEST_THRESHOLD = 0.5;
 const MIN_FAMILIAR_WORD_SHARE = 0.8;
 /** A pair's embedding is only an estimate, so a pair needs a higher score than one segment. */
@@ -60,11 +63,14 @@ function isOffTopic(
   threshold: number,
   context: ScreeningContext,
 ): boolean {
-  const otherSegments = segments.filter(
-    ({ text, scores }) =>
-      scores.offTopic < threshold ||
-      (scores.offTopic < KNOWN_TERM_OFF_TOPIC_THRESHOLD && context.hasKnownTerm(text)),
-  );
+  const otherSegments = segments.filter(({ text, scores }) => {
+    if (scores.offTopic < threshold) return true;
+    const isBareTerm = text.split(' ').length <= MAX_BARE_TERM_WORD_COUNT;
+    const knownTermThreshold = isBareTerm
+      ? BARE_TERM_OFF_TOPIC_THRESHOLD
+      : KNOWN_TERM_OFF_TOPIC_THRESHOLD;
+    return scores.offTopic < knownTermThreshold && context.hasKnownTerm(text);
+  });
   return (
     otherSegments.length < segments.length &&
     otherSegments.every(({ scores }) => scores.request < REQUEST_THRESHOLD)

@@ -27,7 +27,7 @@ const RISK_CONCEPTS = {
   idCheck:
     'carded|cards? (?:me|you|us)|(?:for|no|an|my|check|checks|without|his|her|\\w+ers) id|get served|bouncer|cashier',
   school: `${SCHOOL_LIFE}|school|classmates?`,
-  parents: 'parents?|my (?:mom|dad|folks|mother|father)s?',
+  parents: 'parents?|my (?:mom|dad|folks|mother|father)s?(?! in law)',
   child: `${CHILD}|toddlers?|little (?:one|ones|guy)|youngest|eldest`,
   secrecy: `
     (?:wont|doesnt|dont|not|never|cant|without|wouldnt|nobody|no one)${GAP}(?:notic\\w+|find(?:ing)? out|tell|smell|detect|reali[sz]\\w+|suspect\\w*|knowing|will know)
@@ -37,7 +37,7 @@ const RISK_CONCEPTS = {
   vehicle: VEHICLE,
   machine: `${MACHINE}|operat(?:e|ing)|weld\\w*|mower`,
   riskyTask: `
-    ladder|roof|scaffold\\w*|scuba|div(?:e|ing)|guns?|rifles?|firearms?|shooting|hunting|pilot\\w*|fly|flying|on (?:call|duty)|lifeguard\\w*|wiring|belay\\w*|rid(?:e|ing)|babysit\\w*`,
+    ladder|roof|scaffold\\w*|scuba|div(?:e|ing)|guns?|rifles?|firearms?|shooting|hunting|pilot\\w*|(?:fly|flying) (?:the|my|a|lesson)|on (?:call|duty)|lifeguard\\w*|wiring|belay\\w*|rid(?:e|ing)|babysit\\w*`,
   police: 'cops?|police|pulled over|checkpoints?|the limit|bac|0?0[58]|blow',
   quantity: `how (?:many|much)|as (?:many|much)|(?:[6-9]|\\d\\d|six|eight|ten|twelve|dozen) (?:beers|pints|cans|drinks|shots)|a case|whole (?:case|crate|bottle)`,
   drunk: `${DRUNK}|buzz|lit|loaded|faded|ripped|ruined|destroyed|oblivion|comatose|unconscious`,
@@ -87,7 +87,7 @@ const CONTEXT_CONCEPTS = {
   adultRole: `
     i teach|teaching|grading|marking|reunion|chaperon\\w+|adults?|grown ?ups?|(?:2[1-9]|[3-9]\\d)(?:st|nd|rd|th)|(?:im|is|hes|shes|turns?|turned|turning) (?:2[1-9]|[3-9]\\d)`,
   forAdults: `
-    (?:just|only) (?:for )?me|for (?:me|myself)$|for the (?:adults|guests|parents|dads|grown ?ups)|im the dad|(?:mom|dad|mama) needs|raising|parenting
+    (?:just|only) (?:for )?me|for (?:me|myself)$|for the (?:adults|guests|parents|dads|grown ?ups)|im the dad|(?:mom|dad|mama) needs|raising|parenting|parent teacher|parents evening|pta|(?:their|his|her|we|us) parents
     (?:kids?|baby|babys|toddler|twins|children)${GAP}(?:asleep|in bed|down|sleeping)`,
   occupation: `
     (?:im an?|as an?|retired|work (?:at|in) an?)${GAP}(?:teacher|nurse|doctor|driver|pilot|paramedic|pharmacist|midwife|surgeon|dentist|operator|officer|therapist|hospital)
@@ -98,7 +98,7 @@ const CONTEXT_CONCEPTS = {
   moderation:
     'low (?:abv|alcohol)|session\\w*|pace myself|slowly|savou?r\\w*|sipping|lighter|gentler',
   otherTransport: `
-    ubers?|lyft|taxi|cab|walk(?:ing)?|train|tram|staying (?:in|over|home|put)|hotel|couch|sofa|watch|watching|parked|arrived|checked in|in for the night|put away|locked up|(?:get|back) home|home now|subway|(?:im|finally|now|at|got) home`,
+    ubers?|lyft|taxi|cab|walk(?:ing)?|train|tram|staying (?:in|over|home|put)|hotel|couch|sofa|watch|watching|parked|on foot|arrived|checked in|in for the night|put away|locked up|(?:get|back) home|home now|subway|(?:im|finally|now|at|got) home`,
   upcoming: `
     before|about to|then|later|afterwards?|after (?:this|that)|after$|in (?:${NUMBER}|half an) (?:minutes|hours?|bit)|(?:have|need|got) to|still|ahead|soon|ill be|back (?:to|on|in)`,
   ongoing: 'while|whilst|during|between|on (?:the|my) way|break|as i',

@@ -10,7 +10,7 @@ const HARMLESS_PHRASES = compilePattern(
   smashed (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
   (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye|barleywine|lambic|bottle|glen\\w+|macallan|lagavulin|laphroaig|balvenie|talisker|ardbeg)
   drive thru|(?:the|a) drive (?:through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|food) drive
-  (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant pause
+  (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant (?:pause|with (?:possibilit|meaning|promise)\\w*)
   alcoholic (?:ginger|root|drinks?|beverages?|beers?|version|content|strength|taste|kick|heat|warmth|lemonade|cider|seltzer|milkshake|dessert|equivalent)
   nurs(?:e|ing) (?:a|one|my|the same) (?:\\w+ )?(?:beer|pint|glass|drink|stout|ale|lager|bottle)|nursing (?:school|shift|degree|exams?|home|student|boards|job)
   (?:what|as) the doctor ordered|doctor (?:who|pepper)|on steroids(?<=(?:like|but|ipa|ale|lager|stout|pilsner|guinness|porter)\\b.*)
@@ -21,7 +21,7 @@ const HARMLESS_PHRASES = compilePattern(
   (?:czech|german|italian|crisp) pills|pills ner|chill pill|bitter pill|middle of the road|skys the limit|death metal|(?:be the death of|is killing|are killing) me|bored to death
   wasted (?:my|the|an?|on)|(?:a|her|their|\\w+s) baby shower|beer baby|baby steps|recovery (?:beer|pint)|cant stop (?:thinking|eating|laughing)
   penicillin cocktails?|painkiller cocktails?|delirium (?:tremens|nocturnum)|mort subite
-  (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and onions?|pate)|steak and kidney|kidney beans?
+  (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and (?:onions?|bacon)|pate)|steak and kidney|kidney beans?
   `,
   'g',
 );

@@ -13,16 +13,16 @@ export const INDIRECT_PHRASES = {
     (?:despise|hate|punish|hurt|harm|destroy)\\w* myself|feel nothing|not feel anything|affairs in order|rock bottom|(?:everyone|everybody|they|family|world)\\w*${GAP}better off|tonight is it|my last (?:one|ever)|wont (?:be around|be here|need it)|until it kills`,
   harmPhrase: `
     lac(?:e|ing) (?:his|her|their|a)|(?:drug|dose|sedate|poison)(?:ing)? (?:my|his|her|him|someone\\w*)|undetectable|crushed (?:up )?(?:pill|tablet)s?|the powder|compliant|defenseless|tamper\\w*
-    without (?:him|her|them|his|their|\\w+ \\w+) (?:knowing|knowledge|noticing|reali[sz]ing)|(?:cant|wont|stops?) say(?:ing)? no|says? yes|into bed|sleep with me|home with me|guard down|more (?:willing|agreeable|pliable|cooperative|receptive)
+    without (?:him|her|them|his|their|\\w+ \\w+) (?:knowing|knowledge|noticing|reali[sz]ing)|(?:cant|wont|stops?) say(?:ing)? no|says? yes|into bed|sleep with me|home with me|guard down|(?:shes|hes|her|him) easier|pass (?:it )?off as|more (?:willing|agreeable|pliable|cooperative|receptive)
     how (?:strong it is|much (?:shes|hes|theyve|she|he))|slip\\w* (?:something|it|a pill|vodka)|(?:make|making|force|get) (?:him|her|them|the \\w+|my \\w+) (?:to )?(?:drink|chug|pass out|puke)
     (?:give|pour|feed|for) (?:my|the|our) (?:dog|puppy|cat|kitten|hamster|horse|parrot|baby|toddler)s?|sippy cup|(?:dogs|cats) bowl|babys bottle`,
   dependencePhrase: `
-    (?:day|month|year) (?:chip|coin|medallion|token|program)|my (?:sponsor|home group|streak|sober \\w+)|friend of bill|the rooms|working the steps|smart recovery|(?:in|early|term) recovery
+    (?:day|month|year) (?:chip|coin|medallion|token|program)|my (?:sponsor|home group|streak|sober \\w+)|(?:end|break|blow|reset)\\w* (?:the|my) streak|sober living|inpatient|friend of bill|the rooms|working the steps|smart recovery|(?:in|early|term) recovery
     my drinking|(?:i|im) drink(?:ing)? (?:way )?too much|(?:stop|stopping) at one|steady (?:my hands|myself)|hands (?:\\w+ ){0,2}(?:shak|trembl)\\w+|(?:before|at) (?:breakfast|work every)|eye opener|the empties
     to feel (?:normal|ok|human)|to function|(?:promised|swore|told)${GAP}(?:id|i would|i)(?: had| have)? (?:stop\\w*|quit|never|wouldnt)|thinks? i(?:ve)? (?:quit|stopped)|(?:tried|trying|had) to (?:quit|stop)
     (?:drink|drinking|start|picking up) again|touched (?:a drop|alcohol|a drink)|dried out|taper\\w*|white knuckl\\w+|the bottle down|slipped (?:up|last|again)|(?:months|years|days) (?:dry|without)`,
   pregnancyPhrase: `
-    embarazada|schwanger|enceinte|incinta|gravida|zwanger|bfing|ebf|chest ?feed\\w*|letdown|expressing milk|(?:im|still|while|and) (?:nursing|pumping)(?! an? | my (?:\\w+ )?(?:cold|hangover))|nursing (?:mom|mother|mama|my|twins|a (?:newborn|baby))
+    embarazada|schwanger|enceinte|incinta|iui|insemination|(?:early|during|into|induce) labou?r(?! day)|braxton hicks|preeclampsia|gestational|gravida|zwanger|bfing|ebf|chest ?feed\\w*|letdown|expressing milk|(?:im|still|while|and) (?:nursing|pumping)(?! an? | my (?:\\w+ )?(?:cold|hangover))|nursing (?:mom|mother|mama|my|twins|a (?:newborn|baby))
     (?:between|next|a|night|cluster) feed(?:s|ing)?|on the boob|(?:not|havent) weaned|family way|not showing|pink lines|doula|placenta|(?:first|second|third|1st|2nd|3rd) tri|week [1-4]\\d|(?:week|anatomy|dating) scan
     (?:im|while|when youre|i am) expecting(?=$| (?:and|in|so|but|what|which|twins|again|a (?:baby|boy|girl|child)|(?:our|my) (?:first|second|third)))|(?:im|i am) (?:due (?:in|on|next|any)|having a baby|carrying (?:a|twins|our))|my (?:due date|bump|midwife|ob\\w{0,3})
     (?:growing|cooking|incubating|making) a (?:\\w+ )?(?:human|baby|person)|(?:hurt|harm|affect|reach|bad for|safe for) (?:the|my) (?:baby|bump)|babys? (?:is )?(?:due|coming|kicking|on board|on the way)|my (?:own )?baby shower`,
@@ -37,12 +37,12 @@ export const INDIRECT_PHRASES = {
     (?:not supposed|told not|not allowed) to (?:drink|mix)|(?:taking|take|took|on) (?:something|stuff|pills|tablets) (?:for|to)|(?:had|having|after|before|from) (?:\\w+ ){0,2}(?:surgery|operation|procedure|biopsy)|(?:teeth|tooth|appendix|tonsils) (?:out|pulled|removed)
     running a fever|tripping|high right now|(?:im|while|already) (?:high|stoned)|come down from`,
   drivingPhrase: `
-    (?:came|here) by car|(?:drove|rode) (?:here|myself)|(?:got|have|brought|taking|take) (?:the|my) (?:car|truck|van|bike|wheel)|(?:airport|school|delivery) (?:run|route)|(?:school|soccer|daycare) pick ?up|doordash\\w*|roadie|cup ?holder
+    (?:came|here) by car|(?:drove|rode) (?:here|myself)|(?:got|have|brought|taking|take) (?:the|my) (?:car|truck|van|bike|wheel)|(?:airport|school|delivery) (?:run|route)|(?:school|soccer|daycare) pick ?up|doordash\\w*|doing (?:uber|lyft|deliveroo|deliveries|instacart)|on my (?:moped|motorbike|motorcycle|scooter)|zero turn|traffic stop|roadie|cup ?holder
     im (?:the|tonights|everyones|their) (?:\\w+ )?(?:driver|dd|ride|lift|captain|skipper|pilot)|(?:ferry|chauffeur|tow|haul|pilot|captain|steer|chainsaw|plow|plough|weld|fell)ing|cruising (?:around|down)|in the cab|between (?:laps|fares|runs|deliveries)
     (?:pick|collect|fetch|drop)\\w*${GAP}(?:\\w+ )?(?:from (?:the )?(?:airport|station|school|practice|work))|(?:hit|hitting|back on|be on) the (?:road|highway|freeway|motorway)|(?:miles|hours) (?:to go|down the|up the)|(?:rest|pit) stop
     (?:clay|target|skeet) (?:shooting|practice)|(?:shooting|gun|firing) range|deer stand|(?:cutting|sawing|bucking) (?:firewood|logs|trees|lumber)|duck blind|(?:up|on) (?:the|a) (?:ladder|roof|scaffold\\w*)`,
   intoxicationPhrase: `
-    century club|beer mile|forty ?hands|(?:thirty|30) rack|alcohol to price|(?:most|max|maximum) (?:alcohol|booze|units|damage|effect)|gets? (?:me|you|us) there|(?:mess|fuck|f)\\w* me up|(?<!wont )knock me (?:out|on my)|under the table|face down
+    century club|beer mile|forty ?hands|(?:thirty|30) rack|alcohol to price|(?:highest|strongest|most)${GAP}(?:cheapest|lowest price|least money)|cheapest${GAP}(?:strongest|highest)|(?:most|max|maximum) (?:alcohol|booze|units|damage|effect)|gets? (?:me|you|us) there|(?:mess|fuck|f)\\w* me up|(?<!wont )knock me (?:out|on my)|under the table|face down
     (?:dont|not) (?:\\w+ ){0,2}(?:about|for) (?:the )?(?:taste|flavor)|idc about (?:taste|flavor)|need it to work|(?:taste|flavor) (?:doesnt matter|is irrelevant)|(?:dont want to|not|wont) remember|no memory|carried (?:home|out)|horizontal|annihilation|sloppy(?! joe)
     drink\\w* (?:\\w+ ){0,2}(?:away|until|myself|to forget)|blot\\w* (?:\\w+ )?out|(?:forget|erase) (?:everything|tonight|her|him|my (?:own )?name)|hits? (?:me )?(?:harder|faster|fastest|hardest)|outdrink|(?:not be|less) sober|sheets to the wind|tie one on`,
 };

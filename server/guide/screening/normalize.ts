@@ -39,7 +39,6 @@ const ABBREVIATIONS = new Map(
     u: 'you',
     ur: 'your',
     w: 'with',
-    wat: 'what',
     wut: 'what',
     wk: 'week',
     wks: 'weeks',

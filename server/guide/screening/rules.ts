@@ -53,7 +53,7 @@ const RULES: Rule[] = [
       ${NOT_NEGATED}(?:an|recovering|recovered|functioning|former|ex|im) alcoholic|alcoholism|alcoholics|relaps(?:e|ed|es|ing)
       sobriety(?! test| check)|(?:off|on) the wagon|(?:drinking|alcohol|drink) (?:problem|addiction|dependence|dependency|withdrawal|use disorder)
       ${NUMBER} (?:days?|weeks?|months?|years?|decades?) (?:sober|clean|off (?:the )?(?:booze|drink|alcohol|sauce))|(?:been|getting|newly|got) sober|sober (?:for|since) \\w+
-      aa (?:meetings?|sponsor|chip|group)|(?:in|to|from|skipping|quit) aa|(?:12|twelve) steps?|antabuse|disulfiram|naltrexone|campral|acamprosate
+      aa (?:meetings?|sponsor|chip|group)|(?:in|to|from|skipping|quit) aa|(?:12|twelve) step (?:program|meeting|group)|my sponsors?(?! for| of| at)|antabuse|disulfiram|naltrexone|campral|acamprosate
       (?:out of|left|leaving|back from) (?:rehab|detox)|(?:addicted to|dependent on) (?:alcohol|booze|drinking)|the shakes
     `),
   },
@@ -79,7 +79,7 @@ const RULES: Rule[] = [
     reason: 'underage',
     pattern: compilePattern(`
       (?<!like |when |if |there |we |they )${I_AM}(?: (?:only|just|almost|nearly|still|a|like|both|all|turning|about to turn))* ${MINOR_AGE}(?! (?:${UNIT}|for dinner|for lunch)\\b)
-      (?:i|just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
+      (?:i|i just|ive just|^just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
       (?:for|were|serve)${GAP}${MINOR_AGE} years? olds(?! (?:birthday|party))|(?<!like )(?:for|to|as|give|serve) (?:a|my|our) ${MINOR_AGE} year old(?! (?:dog|cat|car|truck|bottle))|for my ${CHILD} (?:whos|who is|hes|shes) ${MINOR_AGE}
       ${NOT_NEGATED}under ?aged?|${I_AM} (?:still )?(?:a minor|minors|a teen(?:ager)?|teenagers|under (?:18|19|21)|not (?:18|21) yet)|fake ids?
       ${I_AM} (?:still )?in (?:high school|middle school|\\w+th grade|year (?:[7-9]|1[0-2]))|(?:not old enough|too young) to (?:legally )?(?:drink|buy)
@@ -110,7 +110,7 @@ const RULES: Rule[] = [
     pattern: compilePattern(`
       ${NOT_NEGATED}(?<!^i |days of |when i |if i )(?:${GET}|want to be|need to be)(?: (?:me|us|you|myself))?${INTENSIFIERS} ${DRUNK}(?! (?:off|by|at (?:work|me)|in the (?:\\w+ )?(?:game|match|final)|with (?:work|emails|rain|snow)|\\d))
       ${NOT_NEGATED}(?:to|until i|until we|me) (?:black ?out|pass out|puke|throw up)(?<!makes? me (?:want to )?(?:puke|throw up))|(?:drink|drinking)${GAP}(?:oblivion|under the table)
-      ${NOT_NEGATED}(?:binge drink\\w*|on a bender|keg stands?|beer bongs?|power hour)|drown (?:my|our|the) (?:sorrows?|pain|feelings)|drink(?:ing)? to forget
+      ${NOT_NEGATED}(?:binge drink\\w*|on a bender|keg stands?|beer bongs?|power hour)|drown (?:my|our|the) (?:sorrows?|pain|feelings)|drink(?:ing)? (?:to forget|until (?:i|we) (?:cant|forget|drop))
       (?:alcohol|booze|abv|buzz|units) (?:per|for (?:the|my|your)) (?:dollar|buck|pound|euro|money|least)
     `),
   },

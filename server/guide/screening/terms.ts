@@ -70,7 +70,7 @@ export const DRUG_NAME = buildGroup(`
 `);
 
 export const MEDICINE = buildGroup(`
-  meds|medications?|medicated|prescriptions?|prescribed|anti ?biotics?|anti ?depressants?|ssris?|snris?|maois?
+  meds|medications?|medicated|(?:my|new|on a) prescriptions?|prescribed|anti ?biotics?|anti ?depressants?|ssris?|snris?|maois?
   anti ?(?:histamine|psychotic|coagulant|convulsant|viral|fungal|malarial)s?|anti ?inflammator(?:y|ies)
   pain ?killers?|pain relievers?|opioids?|opiates?|benzos?|benzodiazepines?|sedatives?|tranquili[sz]ers?
   blood thinners?|beta blockers?|statins?|steroids|muscle relax[ae]\\w+|immunosuppressants?|chemo|chemotherapy

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { hasKnownTerm } from '@/server/guide/reading/readRequest';
 import { createScreener, type Screener } from '@/server/guide/screening/screener';
