@@ -6,7 +6,8 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
-    moduleNameMapper: pathAlias,
+    // The phone presets resolve uuid to its ES module build, which they do not transform.
+    moduleNameMapper: { ...pathAlias, '^uuid$': require.resolve('uuid') },
   };
 }
 

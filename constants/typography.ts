@@ -28,6 +28,7 @@ export const TEXT_STYLES = {
     letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
+  count: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 

@@ -30,6 +30,8 @@ const { result } = concurrently(
       env: {
         ...EXPO_OFFLINE_ENVIRONMENT,
         BROWSER: 'none',
+        // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_DEV_SERVER_PORT: serverPort,
         EXPO_PUBLIC_DEV_SAMPLE_JOURNAL: options.sample ? '1' : '',
       },

@@ -1,5 +1,7 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+
 import type { Style } from '@/content/types';
-import { addLocalDays, type LocalDate } from '@/data/dates';
+import { addLocalDays, parseLocalDate, type LocalDate } from '@/data/dates';
 import { getServingTemperatureRange, type Metric, type NumberRange } from '@/data/styleMetrics';
 
 import { t } from '.';
@@ -32,9 +34,10 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   return formatDate(date, isSameYear(date, today) ? 'day' : 'dayYear');
 }
 
-/** Returns "May" or, in another year, "May 2026". */
+/** Returns "May" for the most recent May, and "May 2025" for an earlier one. */
 export function formatRelativeMonth(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, isSameYear(date, today) ? 'month' : 'monthYear');
+  const ageInMonths = differenceInCalendarMonths(parseLocalDate(today), parseLocalDate(date));
+  return formatDate(date, ageInMonths < 12 ? 'month' : 'monthYear');
 }
 
 export function formatRange({ min, max }: NumberRange): string {

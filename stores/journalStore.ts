@@ -40,7 +40,12 @@ type Dependencies = {
   track: TrackEvent;
 };
 
-const EMPTY_JOURNAL = { entries: [], passport: EMPTY_PASSPORT, damagedCount: 0 };
+const EMPTY_JOURNAL = {
+  entries: [],
+  passport: EMPTY_PASSPORT,
+  damagedCount: 0,
+  isDamageAcknowledged: false,
+};
 
 function createRefusedMerge(errorCode: StorageErrorCode): MergeResult {
   return { addedCount: 0, updatedCount: 0, unchangedCount: 0, earnedFamilyIds: [], errorCode };
@@ -49,6 +54,11 @@ function createRefusedMerge(errorCode: StorageErrorCode): MergeResult {
 export function createJournalStore(dependencies: Dependencies): JournalStore {
   const { gateway, settings, clock, track } = dependencies;
   const passportRecord = createPassportRecord(gateway);
+  const acknowledgedDamageRecord = gateway.createRecord({
+    name: 'acknowledged-damage-count',
+    scope: 'journal',
+    parse: (data) => (typeof data === 'number' ? data : null),
+  });
   const events = createJournalEvents(settings, track);
   const enqueue = createTaskQueue();
 
@@ -63,6 +73,7 @@ export function createJournalStore(dependencies: Dependencies): JournalStore {
     mergeEntries: (entries, options = {}) => enqueue(() => mergeEntries(entries, options)),
     clearJournal: () => enqueue(clearJournal),
     markCompletionSeen: () => enqueue(markCompletionSeen),
+    acknowledgeDamage: () => enqueue(acknowledgeDamage),
     exportDamagedData: () => enqueue(exportDamagedData),
   }));
   const { getState, setState } = store;
@@ -78,7 +89,9 @@ export function createJournalStore(dependencies: Dependencies): JournalStore {
       if (damagedCount > getState().damagedCount) gateway.reportFault('damaged_data');
       // A stamp whose entries are unreadable for now keeps its stored date.
       if (damagedCount > 0) passportRecord.setBaseline(passport);
-      setState({ ...LOADED, entries, passport, damagedCount });
+      const isDamageAcknowledged =
+        damagedCount > 0 && damagedCount === (await acknowledgedDamageRecord.read());
+      setState({ ...LOADED, entries, passport, damagedCount, isDamageAcknowledged });
     } catch (error) {
       setState(getFailedLoadState(getState(), error));
     }
@@ -221,6 +234,11 @@ export function createJournalStore(dependencies: Dependencies): JournalStore {
     const { entries, passport } = getState();
     if (passport.page.completedAt === null || passport.isCompletionSeen) return;
     await publishChange(entries, { ...passport, isCompletionSeen: true });
+  }
+
+  async function acknowledgeDamage(): Promise<void> {
+    await acknowledgedDamageRecord.update(() => getState().damagedCount);
+    setState({ isDamageAcknowledged: true });
   }
 
   async function exportDamagedData(): Promise<string> {

@@ -36,6 +36,8 @@ export type JournalState = Loadable & {
   passport: Passport;
   /** The number of invalid entries and unusable values that the last load set aside. */
   damagedCount: number;
+  /** True from `acknowledgeDamage` until `damagedCount` changes. */
+  isDamageAcknowledged: boolean;
   /** Increases with each clear, so that other stores can drop their journal-scoped state. */
   clearCount: number;
   /** Creates or updates the entry `id`. `fields` must have passed `validateEntryFields`. */
@@ -48,6 +50,7 @@ export type JournalState = Loadable & {
   clearJournal(): Promise<void>;
   /** Never rejects. */
   markCompletionSeen(): Promise<void>;
+  acknowledgeDamage(): Promise<void>;
   /** Resolves to the JSON text of everything that `damagedCount` counts. */
   exportDamagedData(): Promise<string>;
 };

@@ -4,12 +4,12 @@ import { t } from '@/i18n';
 import { shareTextFile } from '@/services/files/shareTextFile';
 
 /** Renders nothing unless the last load set damaged data aside. */
-export function DamagedDataNotice() {
+export function DamagedDataNotice({ isDismissible = false }) {
   const today = useToday();
-  const damagedCount = useJournalStore((state) => state.damagedCount);
-  const exportDamagedData = useJournalStore((state) => state.exportDamagedData);
-  const showMessage = useSnackbarStore((state) => state.showMessage);
-  if (damagedCount === 0) return null;
+  const { damagedCount, isDamageAcknowledged, acknowledgeDamage, exportDamagedData } =
+    useJournalStore((state) => state);
+  const { showMessage, showStorageError } = useSnackbarStore((state) => state);
+  if (damagedCount === 0 || (isDismissible && isDamageAcknowledged)) return null;
 
   async function shareDamagedData() {
     try {
@@ -28,6 +28,7 @@ export function DamagedDataNotice() {
       isError
       message={t('journal.damaged.message')}
       action={{ label: t('journal.damaged.action'), onPress: shareDamagedData }}
+      onDismiss={isDismissible ? () => acknowledgeDamage().catch(showStorageError) : undefined}
     />
   );
 }

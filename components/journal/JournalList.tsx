@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { SPACING } from '@/constants/layout';
 import { filterEntries, sortEntries } from '@/data/journal/search';
-import { insertHeadings, type JournalItem } from '@/data/journal/sections';
+import { insertHeadings, type HeadingType } from '@/data/journal/sections';
 import type { TastingEntry } from '@/data/journal/types';
 import { useDebouncedTrack } from '@/hooks/useDebouncedTrack';
 import { useJournalListStore } from '@/hooks/useStores';
@@ -19,14 +19,9 @@ import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { JournalFilterChips } from './JournalFilterChips';
 import { JournalRow } from './JournalRow';
 
-/** FlashList lays out every item that it is given, so it starts with few and doubles on demand. */
-const INITIAL_ENTRY_LIMIT = 60;
-
-function getHeadingTitle(item: Exclude<JournalItem, { type: 'entry' }>): string {
-  if (item.type === 'month') return formatDate(item.date, 'monthYear');
-  return item.rating === null
-    ? t('common.rating.none')
-    : t('journal.stars', { count: item.rating });
+function getHeadingTitle({ date, rating }: TastingEntry, headingType: HeadingType): string {
+  if (headingType === 'month') return formatDate(date, 'monthYear');
+  return rating === null ? t('common.rating.none') : t('journal.stars', { count: rating });
 }
 
 export function JournalList({ entries }: { entries: readonly TastingEntry[] }) {
@@ -34,19 +29,12 @@ export function JournalList({ entries }: { entries: readonly TastingEntry[] }) {
   const { filters, sort, resetFilters } = useJournalListStore((state) => state);
   const [entryToDelete, setEntryToDelete] = useState<TastingEntry | null>(null);
 
-  const listKey = JSON.stringify([filters, sort]);
-  const [paging, setPaging] = useState({ listKey, entryLimit: INITIAL_ENTRY_LIMIT });
-  const entryLimit = paging.listKey === listKey ? paging.entryLimit : INITIAL_ENTRY_LIMIT;
-
   const matches = useMemo(
     () => sortEntries(filterEntries(entries, filters), sort),
     [entries, filters, sort],
   );
   const headingType = sort === 'newest' || sort === 'oldest' ? 'month' : 'rating';
-  const items = useMemo(
-    () => insertHeadings(matches.slice(0, entryLimit), headingType),
-    [matches, entryLimit, headingType],
-  );
+  const items = useMemo(() => insertHeadings(matches, headingType), [matches, headingType]);
   useDebouncedTrack(
     'journal_searched',
     filters.query.trim() === '' ? null : { resultCount: matches.length },
@@ -56,29 +44,28 @@ export function JournalList({ entries }: { entries: readonly TastingEntry[] }) {
   const list = (
     <VirtualList
       testID="journal-list"
-      items={items}
-      getKey={(item) => item.key}
-      getType={(item) => item.type}
-      renderItem={(item) =>
-        item.type === 'entry' ? (
-          <JournalRow entry={item.entry} onRequestDelete={setEntryToDelete} />
-        ) : (
+      data={items}
+      windowSize={7}
+      keyExtractor={(item) => item.id}
+
+      renderItem={({ item }) =>
+        'firstEntry' in item ? (
           <View style={styles.heading}>
-            <Section title={getHeadingTitle(item)} />
+            <Section title={getHeadingTitle(item.firstEntry, headingType)} />
           </View>
+        ) : (
+          <JournalRow entry={item} onRequestDelete={setEntryToDelete} />
         )
       }
-      scrollResetKey={listKey}
-      onEndReached={() => {
-        if (entryLimit < matches.length) setPaging({ listKey, entryLimit: entryLimit * 2 });
-      }}
-      header={
+      scrollResetKey={JSON.stringify([filters, sort])}
+
+      ListHeaderComponent={
         <>
           <JournalFilterChips resultCount={matches.length} totalCount={entries.length} />
-          <DamagedDataNotice />
+          <DamagedDataNotice isDismissible />
         </>
       }
-      emptyState={
+      ListEmptyComponent={
         <EmptyState
           title={t('journal.noMatch.title')}
           message={t('journal.noMatch.message')}

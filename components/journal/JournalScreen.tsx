@@ -62,7 +62,7 @@ export function JournalScreen() {
       {!isLoaded && <JournalLoadState />}
       {isEmpty && (
         <ScrollContent>
-          <DamagedDataNotice />
+          <DamagedDataNotice isDismissible />
           <EmptyState
             illustration={<ThumbnailRow />}
             title={t('journal.empty.title')}

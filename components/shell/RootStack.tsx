@@ -13,12 +13,17 @@ import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 import { FatalErrorScreen } from './FatalErrorScreen';
-import { loadDeferredComponents } from './useDeferredComponents';
+import { loadDeferredComponents, useDeferredComponents } from './useDeferredComponents';
 
 /** Lets the first screen paint before the deferred components load. */
 const DEFERRED_LOAD_DELAY_MS = 300;
 
 void preventAutoHideAsync();
+
+function DeferredStampLanding() {
+  const deferred = useDeferredComponents((state) => state.components);
+  return deferred && <deferred.StampLanding />;
+}
 
 export function RootStack() {
   useAppLifecycle();
@@ -81,6 +86,7 @@ export function RootStack() {
           <Stack.Screen name="age-gate" />
         </Stack.Protected>
       </Stack>
+      <DeferredStampLanding />
     </ThemeProvider>
   );
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useStyleListStore } from '@/hooks/useStores';
 import { useStyleResults } from '@/hooks/useStyleResults';
@@ -14,6 +13,7 @@ import { FilterChips } from './filters/FilterChips';
 import { NoStylesMatch } from './NoStylesMatch';
 import { ResultSummary } from './ResultSummary';
 import { StyleResultCard } from './StyleResultCard';
+import { StyleSearchField } from './StyleSearchField';
 
 export function StyleListScreen() {
   const { filters, sort, context, matches } = useStyleResults();
@@ -35,28 +35,22 @@ export function StyleListScreen() {
       }
       floating={<CompareTray />}
     >
-      <SearchField
-        label={t('styles.searchLabel')}
-        placeholder={t('styles.searchPlaceholder')}
-        query={filters.query}
-        onChangeQuery={setQuery}
-        testID="style-search"
-      />
+      <StyleSearchField query={filters.query} onChangeQuery={setQuery} testID="style-search" />
       <VirtualList
         testID="style-list"
-        items={matches}
-        getKey={(match) => match.style.id}
-        renderItem={(match) => (
-          <StyleResultCard match={match} selectedFlavorTags={filters.flavorTags} />
+        data={matches}
+        keyExtractor={(match) => match.style.id}
+        renderItem={({ item }) => (
+          <StyleResultCard match={item} selectedFlavorTags={filters.flavorTags} />
         )}
         scrollResetKey={JSON.stringify([filters, sort])}
-        header={
+        ListHeaderComponent={
           <>
             <FilterChips filters={filters} context={context} resultCount={matches.length} />
             <ResultSummary filters={filters} sort={sort} resultCount={matches.length} />
           </>
         }
-        emptyState={<NoStylesMatch filters={filters} context={context} />}
+        ListEmptyComponent={<NoStylesMatch filters={filters} context={context} />}
       />
     </Screen>
   );

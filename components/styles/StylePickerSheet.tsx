@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { StyleThumbnail } from '@/components/art/StyleThumbnail';
 import { TouchableCard } from '@/components/ui/Card';
 import { LiveText } from '@/components/ui/LiveText';
-import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -15,6 +14,7 @@ import { searchStyles, type StyleMatch } from '@/data/search/searchStyles';
 import { t } from '@/i18n';
 
 import { MatchReasonText } from './MatchReasonText';
+import { StyleSearchField } from './StyleSearchField';
 
 /** Fills the sheet at once. The remaining rows render after the first paint. */
 const INITIAL_ROW_COUNT = 12;
@@ -43,13 +43,7 @@ export function StylePickerSheet({
       title={t('styles.pickerTitle')}
       onClose={onClose}
       searchField={
-        <SearchField
-          label={t('styles.searchLabel')}
-          placeholder={t('styles.searchPlaceholder')}
-          query={query}
-          onChangeQuery={setQuery}
-          testID="style-picker-search"
-        />
+        <StyleSearchField query={query} onChangeQuery={setQuery} testID="style-picker-search" />
       }
     >
       {matches.length === 0 && (

@@ -55,7 +55,7 @@ export function Chip({
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="control" color={secondaryColor}>
+          <Text variant="count" color={secondaryColor} style={styles.count}>
             {count}
           </Text>
         )}
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   },
   muted: { backgroundColor: 'transparent' },
   label: { flexShrink: 1 },
+  count: { marginLeft: SPACING.xxs },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   line: { columnGap: 6 },
 });

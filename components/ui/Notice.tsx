@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { t } from '@/i18n';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { LiveText } from './LiveText';
 import { TextButton } from './TextButton';
 
@@ -12,10 +14,11 @@ type NoticeProps = {
   isError?: boolean;
   icon?: IconName;
   action?: { label: string; onPress(): void };
+  onDismiss?(): void;
 };
 
 /** An inline message that screen readers announce, with an optional action. */
-export function Notice({ message, isError, icon, action }: NoticeProps) {
+export function Notice({ message, isError, icon, action, onDismiss }: NoticeProps) {
   return (
     <Card color="highlight" style={styles.notice}>
       <Icon
@@ -28,6 +31,15 @@ export function Notice({ message, isError, icon, action }: NoticeProps) {
         </LiveText>
         {action && <TextButton {...action} />}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          size={20}
+          color="textMuted"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -55,6 +56,12 @@ export function Screen({ title, kind, action, footer, floating, children }: Scre
       <Banner title={title} kind={kind} topInset={topInset} action={action} />
       <View style={styles.content}>
         <BottomClearanceContext value={bottomClearance}>{children}</BottomClearanceContext>
+        {hasTabBar && !footer && (
+          <LinearGradient
+            colors={[`${colors.page}00`, colors.page, colors.page]}
+            style={[styles.fade, { height: bottomOffset }]}
+          />
+        )}
         <View style={[styles.floating, { bottom: floatingOffset }]}>
           <FocusedSnackbar />
           {floating}
@@ -71,6 +78,7 @@ export function Screen({ title, kind, action, footer, floating, children }: Scre
 
 const styles = StyleSheet.create({
   content: { ...CENTERED_COLUMN, flex: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   floating: {
     position: 'absolute',
     left: SPACING.lg,

@@ -18,6 +18,7 @@ type SearchFieldProps = {
   query: string;
   /** Called after a pause in typing. Must keep its identity between renders. */
   onChangeQuery(query: string): void;
+  onFocus?(): void;
   testID: string;
 };
 
@@ -26,6 +27,7 @@ export function SearchField({
   placeholder,
   query,
   onChangeQuery,
+  onFocus,
   testID,
 }: SearchFieldProps) {
   // Holds text that has been typed but not yet passed to `onChangeQuery`.
@@ -55,6 +57,7 @@ export function SearchField({
         placeholder={placeholder}
         value={text}
         onChangeText={changeText}
+        onFocus={onFocus}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

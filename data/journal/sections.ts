@@ -1,27 +1,21 @@
-import type { LocalDate } from '@/data/dates';
-
 import type { TastingEntry } from './types';
 
-export type JournalItem =
-  | { type: 'month'; key: string; date: LocalDate }
-  | { type: 'rating'; key: string; rating: number | null }
-  | { type: 'entry'; key: string; entry: TastingEntry };
+export type HeadingType = 'month' | 'rating';
 
-/** Inserts a heading before each run of `entries` that shares a month or a rating. */
+/** Starts a run of entries that share the month or the rating of `firstEntry`. */
+type Heading = { id: string; firstEntry: TastingEntry };
+
 export function insertHeadings(
   entries: readonly TastingEntry[],
-  headingType: 'month' | 'rating',
-): JournalItem[] {
-  const items: JournalItem[] = [];
-  let previousHeadingKey = '';
+  headingType: HeadingType,
+): (Heading | TastingEntry)[] {
+  const items: (Heading | TastingEntry)[] = [];
+  let previousValue: string | number | null | undefined;
   for (const entry of entries) {
-    const heading: JournalItem =
-      headingType === 'month'
-        ? { type: 'month', key: `month:${entry.date.slice(0, 7)}`, date: entry.date }
-        : { type: 'rating', key: `rating:${entry.rating}`, rating: entry.rating };
-    if (heading.key !== previousHeadingKey) items.push(heading);
-    previousHeadingKey = heading.key;
-    items.push({ type: 'entry', key: entry.id, entry });
+    const value = headingType === 'month' ? entry.date.slice(0, 7) : entry.rating;
+    if (value !== previousValue) items.push({ id: `${headingType}:${value}`, firstEntry: entry });
+    previousValue = value;
+    items.push(entry);
   }
   return items;
 }

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  dismiss: 'Dismiss',
   done: 'Done',
   retry: 'Retry',
   loading: 'Loading',

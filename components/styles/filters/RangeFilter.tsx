@@ -55,9 +55,8 @@ export function RangeFilter({ metric, filters, context }: FilterOptionsProps & {
         </ChipGroup>
         {(['min', 'max'] as const).map((bound) => {
           const value = range[bound];
-          const valueText = t(`styles.metrics.${metric}.value`, {
-            value: value === scale.max ? `${value}+` : value,
-          });
+          const openEndSuffix = value === scale.max ? '+' : '';
+          const valueText = t(`styles.metrics.${metric}.value`, { value }) + openEndSuffix;
           return (
             <View key={bound} style={styles.sliderRow}>
               <Text
