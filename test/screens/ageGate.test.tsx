@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { screen } from 'expo-router/testing-library';
 
 import { createStorageSnapshot } from '@/dev/storageSnapshot';
@@ -38,23 +40,11 @@ test('switching usage counts off at the gate prevents the first event', async ()
   expect(analytics.events).toEqual([]);
 });
 
-test.each([
-  '/discover',
-  '/guide',
-  '/journal',
-  '/passport',
-  '/filters',
-  '/compare',
-  '/style/gose',
-  '/story/any',
-  '/entry/new',
-  '/entry/any',
-  '/settings',
-  '/settings/import',
-  '/settings/privacy',
-  '/settings/about',
-  '/unknown-route',
-])('the gate guards the deep link %s', async (url) => {
+const routeUrls = readdirSync('app', { recursive: true })
+  .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
+  .map((path) => `/${path.replace(/\(tabs\)\/|(index)?\.tsx$|[[\]+]/g, '')}`);
+
+test.each(routeUrls)('the gate guards the deep link %s', async (url) => {
   await renderFreshInstall(url);
   expect(
     screen

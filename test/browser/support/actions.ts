@@ -14,7 +14,8 @@ export async function openApp(
 
 /** Starts the app on what is already stored, and waits until its deferred code has loaded. */
 export async function launchApp(page: Page, path = '/') {
-  const deferredCode = page.waitForResponse(/deferredComponents/, { timeout: 60_000 });
+  // The dev server puts everything in one .bundle response.
+  const deferredCode = page.waitForResponse(/deferredComponents|\.bundle\?/, { timeout: 60_000 });
   await page.goto(path);
   await (await deferredCode).finished();
   await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
@@ -55,4 +56,11 @@ export async function swipeLeft(locator: Locator) {
   await mouse.down();
   await mouse.move(x + 10, y + height / 2, { steps: 10 });
   await mouse.up();
+}
+
+/** Selects one option from a filter chip's sheet on the Styles tab. */
+export async function selectStyleFilter(page: Page, groupName: string, optionName: string) {
+  await getButton(page, groupName).click();
+  await page.getByRole('checkbox', { name: new RegExp(`^${optionName},`) }).click();
+  await page.getByTestId('show-styles').click();
 }

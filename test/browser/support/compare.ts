@@ -6,7 +6,8 @@ import { getButton } from './actions';
 export async function addComparedStyles(page: Page, styleIds: string[]) {
   for (const styleId of styleIds) {
     await getButton(page, /^Add (another|a third) style$/).click();
-    await page.getByTestId(`style-option-${styleId}`).click();
+    // A click can miss while the sheet is still sliding in.
+    await page.getByTestId(`style-option-${styleId}`).press('Enter');
     await page.getByTestId(`compare-column-${styleId}`).waitFor();
   }
 }

@@ -13,7 +13,8 @@ export const test = base.extend<{ expectedConsoleError: RegExp | null; consoleCh
       const messages: string[] = [];
       context.on('weberror', (error) => messages.push(error.error().message));
       context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+        if (['error', 'warning'].includes(message.type()))
+          messages.push(`${message.text()} (${message.location().url})`);
       });
       await runTest();
       expect(messages.filter((message) => !expectedConsoleError?.test(message))).toEqual([]);

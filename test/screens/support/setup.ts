@@ -11,10 +11,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-// The test renderer has no layout, so FlashList would measure an empty viewport.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
+// ReanimatedSwipeable logs this whenever the worklets runtime is mocked.
+const MOCKED_WORKLETS_MESSAGE = 'Some of the callbacks in the gesture are worklets';
+const logError = console.error;
+console.error = (...args) => {
+  if (!String(args[0]).includes(MOCKED_WORKLETS_MESSAGE)) logError(...args);
+};
