@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
+import { createCatalogQuery } from '@/data/guide/catalogQuery';
 import { GUIDE_LIMITS } from '@/data/guide/contract';
 import { getRemainingCount } from '@/data/guide/quota';
 import { countCodePoints } from '@/data/text';
@@ -25,17 +26,20 @@ import { t } from '@/i18n';
 /** The character count appears once the draft is this close to its limit. */
 const COUNTER_THRESHOLD = GUIDE_LIMITS.textLength - 100;
 
-function OfflineNotice({ query }: { query: string }) {
+/** The composer does not scroll, so at large text sizes it must leave room for the thread. */
+const MAX_OPTION_FONT_SCALE = 1.4;
+
+function OfflineNotice({ draft }: { draft: string }) {
   const openFilteredStyles = useOpenFilteredStyles();
   const searchAction = {
     label: t('guide.searchCatalog'),
-    onPress: () => openFilteredStyles({ query }),
+    onPress: () => openFilteredStyles({ query: createCatalogQuery(draft) }),
   };
   return (
     <Notice
       icon="cloud-offline-outline"
       message={t('guide.offline')}
-      action={query === '' ? undefined : searchAction}
+      action={draft.trim() === '' ? undefined : searchAction}
     />
   );
 }
@@ -50,7 +54,7 @@ function NotesSwitch() {
       onChange={(value) => updateSettings({ includeNotes: value }).catch(showStorageError)}
       style={styles.notesSwitch}
     >
-      <Text variant="meta" color="textMuted">
+      <Text variant="meta" color="textMuted" maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}>
         {t('guide.includeNotes')}
       </Text>
     </SwitchRow>
@@ -73,11 +77,13 @@ export function GuideComposer() {
 
   return (
     <>
-      {isOffline && <OfflineNotice query={draft.trim()} />}
-      {remainingCount === 0 && <Notice icon="moon-outline" message={t('guide.limitReached')} />}
+      {isOffline && <OfflineNotice draft={draft} />}
+      {!isOffline && remainingCount === 0 && (
+        <Notice icon="moon-outline" message={t('guide.limitReached')} />
+      )}
       <View style={styles.optionsRow}>
         <NotesSwitch />
-        <LiveText variant="metaStrong">
+        <LiveText variant="metaStrong" maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}>
           {t('guide.counter', { count: remainingCount, limit: GUIDE_LIMITS.requestsPerDay })}
         </LiveText>
       </View>

@@ -60,7 +60,9 @@ function RecommendationCard({ styleId, reason }: Recommendation) {
       source="guide"
       caption={formatMetricRange('abv', getMetricRange(beerStyle, 'abv'))}
     >
-      <Text variant="prose">{reason}</Text>
+      <Text variant="prose" style={styles.reason}>
+        {reason}
+      </Text>
     </StyleCard>
   );
 }
@@ -112,5 +114,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  reason: { fontSize: 15, lineHeight: 21 },
   retryButton: { alignSelf: 'flex-start', marginLeft: STATUS_ICON_SIZE + SPACING.sm },
 });

@@ -6,11 +6,13 @@ import { SPACING } from '@/constants/layout';
 import { groupExchanges } from '@/data/guide/thread';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useGuideThreadStore } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
 
 import { GuideExchange } from './GuideExchange';
 
 export function GuideThread() {
   const exchanges = groupExchanges(useGuideThreadStore((state) => state.messages));
+  const { colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -22,7 +24,7 @@ export function GuideThread() {
     const animated = hasScrolledRef.current && !isMotionReduced;
     scrollRef.current?.scrollTo({ y: latestLayout.y - SPACING.md, animated });
     hasScrolledRef.current = true;
-  }, [latestLayout.y, latestLayout.height, isMotionReduced]);
+  }, [latestLayout.y, latestLayout.height, exchanges.length, isMotionReduced]);
 
   function recordLayout(layout: LayoutRectangle, isLatest: boolean) {
     // A hidden tab measures as empty, which must not move the scroll position.
@@ -30,7 +32,12 @@ export function GuideThread() {
   }
 
   return (
-    <ScrollContent ref={scrollRef} tabIndex={0} testID="guide-thread">
+    <ScrollContent
+      ref={scrollRef}
+      tabIndex={0}
+      testID="guide-thread"
+      style={{ borderBottomWidth: 1, borderBottomColor: colors.border }}
+    >
       {exchanges.map(({ question, answer }, index) => {
         const isLatest = index === exchanges.length - 1;
         return (

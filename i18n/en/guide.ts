@@ -1,6 +1,6 @@
 export const guide = {
   welcome: {
-    title: 'What are you in the mood for?',
+    title: 'What sounds good?',
     message: 'Name a dish, a mood or a beer you like. I’ll pick a few styles and tell you why.',
     examples: {
       dish: 'Mushroom risotto tonight',
@@ -17,7 +17,7 @@ export const guide = {
   disclosure: {
     title: 'Include your journal notes?',
     message:
-      'To match your taste, each question goes to Hopstamp’s server with your {{entryCount}} latest rated tastings: the beer’s name, its style, your rating and the first {{noteLength}} characters of your note.\n\nThe server keeps neither your question nor your notes, only a daily count under a random ID for this install.',
+      'To match your taste, each question goes to Hopstamp’s server with your {{entryCount}} latest rated tastings: the beer’s name, its style, your rating and the first {{noteLength}} characters of your note.\n\nThe server keeps neither your question nor your notes. It counts questions under a random ID.',
     decline: 'Send without',
     accept: 'Send with notes',
   },

@@ -55,8 +55,10 @@ export const guideStates: ScreenState[] = [
   createReplyState('guide-limit-reached', 'Daily limit reached, back tomorrow', (page) =>
     stubGuideReply(page, { recommendations: CANNED_RECOMMENDATIONS, remaining: 0 }),
   ),
-  // Unlike `setOffline`, this ends with the page and logs no failed request.
-  createReplyState('guide-offline', "You're offline", (page) =>
-    page.evaluate(() => void Object.defineProperty(navigator, 'onLine', { value: false })),
-  ),
+  createReplyState('guide-offline', "You're offline", async (page) => {
+    // Unlike `setOffline`, this ends with the page and logs no failed analytics request.
+    await page.evaluate(() => void Object.defineProperty(navigator, 'onLine', { value: false }));
+    // The dev entry point always reports online, so there the request itself must fail.
+    await page.route(getGuideUrl(), (route) => route.abort());
+  }),
 ];
