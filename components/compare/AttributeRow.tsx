@@ -20,7 +20,7 @@ type AttributeCellProps = {
 };
 
 function AttributeCell({ attribute, beerStyle, lines, isStacked }: AttributeCellProps) {
-  const { metric, isList } = attribute;
+  const { metric } = attribute;
   const spokenValues = lines.map(({ value, isUnique }) =>
     isUnique ? t('compare.uniqueValueLabel', { value }) : value,
   );
@@ -30,7 +30,7 @@ function AttributeCell({ attribute, beerStyle, lines, isStacked }: AttributeCell
       accessible
       role="group"
       aria-label={t('compare.cellLabel', { name: beerStyle.name, values: spokenValues.join(', ') })}
-      style={[!isStacked && styles.column, isList && styles.list]}
+      style={[styles.cell, !isStacked && styles.column]}
     >
       {isStacked && (
         <Text variant="label" familyId={beerStyle.familyId}>
@@ -38,7 +38,11 @@ function AttributeCell({ attribute, beerStyle, lines, isStacked }: AttributeCell
         </Text>
       )}
       {lines.map(({ value, isUnique }, index) => (
-        <Text key={value} variant={isUnique || (metric && index === 0) ? 'metaStrong' : 'meta'}>
+        <Text
+          key={value}
+          variant={isUnique || (metric && index === 0) ? 'metaStrong' : 'meta'}
+          style={styles.value}
+        >
           {value}
         </Text>
       ))}
@@ -86,7 +90,7 @@ export function AttributeRow({ attribute, beerStyles, layout }: AttributeRowProp
             beerStyle={beerStyle}
             lines={attribute.getValues(beerStyle, tempUnit).map((value) => ({
               value,
-              isUnique: attribute.isList === true && isUniqueValue(value, columns),
+              isUnique: attribute.isTagList === true && isUniqueValue(value, columns),
             }))}
             isStacked={layout.isStacked}
           />
@@ -97,7 +101,7 @@ export function AttributeRow({ attribute, beerStyles, layout }: AttributeRowProp
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, marginBottom: 6 },
+  row: { gap: 6, marginBottom: 6 },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -107,7 +111,9 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: COLUMN_GAP },
   stack: { gap: SPACING.md },
   column: { flex: 1 },
-  list: { gap: SPACING.xs },
+  // A wrapped value has tighter lines than the gap between values, so it reads as one item.
+  cell: { gap: 6 },
+  value: { lineHeight: 15 },
   // Keeps the bars of a row aligned when one cell's text wraps.
-  bar: { marginTop: 'auto', paddingTop: 6, paddingRight: SPACING.xs },
+  bar: { marginTop: 'auto', paddingTop: SPACING.xxs, paddingRight: SPACING.xs },
 });

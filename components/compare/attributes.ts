@@ -14,7 +14,7 @@ export type Attribute = {
   /** Draws this metric's bar below the values. */
   metric?: Metric;
   /** Emphasizes the values that only one style has. */
-  isList?: boolean;
+  isTagList?: boolean;
   /** Returns the lines of text in the style's cell. */
   getValues(beerStyle: Style, tempUnit: TemperatureUnit): readonly string[];
 };
@@ -33,13 +33,13 @@ export const ATTRIBUTES: readonly Attribute[] = [
   {
     id: 'flavor',
     label: t('styles.filters.groups.flavorTags'),
-    isList: true,
+    isTagList: true,
     getValues: ({ flavorTags }) => flavorTags.map((tag) => FLAVOR_NAMES[tag]),
   },
   {
     id: 'aroma',
     label: t('styles.detail.aroma'),
-    isList: true,
+    isTagList: true,
     getValues: ({ aromaTags }) => aromaTags.map((tag) => formatList([tag])),
   },
   {
@@ -51,7 +51,6 @@ export const ATTRIBUTES: readonly Attribute[] = [
   {
     id: 'pairings',
     label: t('styles.detail.pairings'),
-    isList: true,
     getValues: ({ pairings }) => pairings,
   },
   {
@@ -67,7 +66,6 @@ export const ATTRIBUTES: readonly Attribute[] = [
   {
     id: 'nearby',
     label: t('styles.detail.nearby'),
-    isList: true,
     getValues: ({ nearbyStyleIds }) => nearbyStyleIds.map((styleId) => getStyle(styleId).name),
   },
 ];

@@ -55,6 +55,8 @@ test.describe('offline', () => {
     await context.setOffline(true);
     await compareTwoLagers(page);
     await addComparedStyles(page, ['doppelbock']);
-    await expect(page.getByTestId('compare-summary')).toContainText('Of the three, Doppelbock is');
+    await expect(page.getByTestId('compare-summary')).toContainText(
+      /^Doppelbock is .* of the three/,
+    );
   });
 });

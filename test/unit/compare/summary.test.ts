@@ -64,7 +64,7 @@ function isSentenceTrue(sentence: string, styles: Style[]) {
   if (sentence === compare.summary.noDifference) {
     return new Set(styles.map(({ flavorTags }) => [...flavorTags].sort().join())).size === 1;
   }
-  const match = /^(?:Of the three, )?(.+?) is (.+?)(?:(?: than|, while) (.+))?\.$/.exec(sentence);
+  const match = /^(.+?) is (.+?)(?: of the three)?(?:(?: than|, while) (.+))?\.$/.exec(sentence);
   if (!match) return areFlavorsTrue(sentence.slice(0, -1), styles);
   const [, subject, comparisons, remainder = ''] = match;
   const [name, flavor] = subject!.split(/, with its |,$/);
