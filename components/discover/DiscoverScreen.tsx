@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { SPACING } from '@/constants/layout';
 import { ORIGIN_NOTES, PAIRING_NOTES, WEEKLY_STORIES } from '@/content/stories';
 import { getEdition } from '@/data/discover/schedule';
@@ -14,6 +12,7 @@ import { useStores, useToday } from '@/hooks/useStores';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
+import { ArchiveList } from './ArchiveList';
 import { CoverStory } from './CoverStory';
 import { NoteCarousel } from './NoteCarousel';
 import { StoryRow } from './StoryRow';
@@ -47,24 +46,9 @@ export function DiscoverScreen() {
 
   return (
     <Screen title={t('common.tabs.discover')} kind="tab">
-      <VirtualList
-        items={archive}
-        getKey={(story) => story.id}
-        renderItem={(story) => <StoryRow story={story} />}
-        header={header}
-        emptyState={
-          <Text variant="quote" color="textMuted" style={styles.emptyArchive}>
-            {t('discover.archiveEmpty')}
-          </Text>
-        }
-        scrollResetKey={cover?.id ?? ''}
-        testID="discover-list"
-      />
+      <ArchiveList stories={archive} header={header} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: SPACING.xl, paddingTop: SPACING.lg },
-  emptyArchive: { marginTop: SPACING.md },
-});
+const styles = StyleSheet.create({ header: { gap: SPACING.xl } });
