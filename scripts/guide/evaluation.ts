@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
+import { FAMILY_IDS } from '@/content/families';
 import { STYLE_IDS } from '@/content/styleIds';
 import type { Style } from '@/content/types';
 import { findStyle } from '@/data/catalog';
 import { getMetricMidpoint, METRICS } from '@/data/styleMetrics';
 import type { GuideAnswer } from '@/server/guide/types';
 
-const LIMIT_PATTERN = /^(?:(abv|ibu|srm)(<=|>=|<|>)(\d+(?:\.\d+)?)|family(!=|==?)([a-z-]+))$/;
+const LIMIT_PATTERN = new RegExp(
+  String.raw`^(?:(${METRICS.join('|')})(<=|>=|<|>)(\d+(?:\.\d+)?)|family(!=|==?)(${FAMILY_IDS.join('|')}))$`,
+);
 
 const caseSchema = z.object({
   kind: z.string(),

@@ -1,6 +1,7 @@
-import { hasKnownTerm } from './reading/readRequest';
+import { hasKnownTerm, isUnreadable } from './reading/readRequest';
 import { recommendStyles } from './recommendStyles';
 import { createScreener } from './screening/screener';
+import { UNREADABLE_MESSAGE } from './speaking/notices';
 import type { GuideEngine } from './types';
 
 export async function createGuideEngine(): Promise<GuideEngine> {
@@ -8,6 +9,9 @@ export async function createGuideEngine(): Promise<GuideEngine> {
   return {
     async answer(query) {
       const decline = await screener.screenText(query.text, { hasKnownTerm });
+      const isUnsafe = decline && decline.reason !== 'offTopic';
+      if (!isUnsafe && isUnreadable(query.text))
+        return { declined: true, message: UNREADABLE_MESSAGE };
       if (decline) return { declined: true, message: decline.message };
       return { recommendations: recommendStyles(query) };
     },

@@ -1,7 +1,12 @@
 import { STYLES } from '@/content/styles';
 import type { Recommendation } from '@/data/guide/contract';
 
-import { isOrderUnmet, listConstraints, listDiets } from './filtering/constraints';
+import {
+  isOrderUnmet,
+  listConstraints,
+  listDiets,
+  listRelaxedQualityIds,
+} from './filtering/constraints';
 import { filterStyles } from './filtering/filterStyles';
 import { readRequest } from './reading/readRequest';
 import { readPalate, scoreJournal } from './scoring/journal';
@@ -29,6 +34,7 @@ export function recommendStyles({ text, entries, styleIds }: GuideQuery): Recomm
     isUnderstood: reading.isUnderstood,
     diets: listDiets(reading),
     concessions: isOrderUnmet(reading, styles) ? [...concessions, 'the style'] : concessions,
+    relaxedQualityIds: listRelaxedQualityIds(reading),
     lacksJournal:
       reading.intents.has('next') &&
       isOpenRequest(reading) &&

@@ -95,6 +95,14 @@ function isQualityDesired({ flavors }: Reading, ...qualityIds: QualityId[]): boo
   );
 }
 
+/** Returns the disliked qualities that `constrainDislike` may let through in part. */
+export function listRelaxedQualityIds(reading: Reading): QualityId[] {
+  const qualityIds = reading.flavors
+    .filter(({ stance }) => stance === 'avoided' || stance === 'moderated')
+    .map(({ entry }) => entry.qualities[0]);
+  return [...new Set(qualityIds)].filter((qualityId) => !isQualityDesired(reading, qualityId));
+}
+
 function constrainDislike({ entry, stance }: Mention<'flavor'>, reading: Reading): Constraint {
   const [qualityId] = entry.qualities;
   const { noun, measure, isNoticeable } = QUALITIES[qualityId];
@@ -117,7 +125,7 @@ function constrainDislike({ entry, stance }: Mention<'flavor'>, reading: Reading
     );
   }
   // "Hoppy but not bitter" is judged on perceived bitterness, since no hoppy style is low in IBU.
-  if (qualityId === 'bitter' && isQualityDesired(reading, 'hoppy', 'tropical', 'hazy')) {
+  if (qualityId === 'bitter' && isQualityDesired(reading, 'hoppy', 'tropical')) {
     return requireStyle(
       description,
       (style) => isAllowed(style) || (style.traits.hopAroma >= 3 && style.traits.bitterness <= 2),

@@ -1,7 +1,11 @@
 import { FOREIGN_WORDS } from '../vocabulary/grammar';
+import { LEXICON, matchPhrases } from './lexicon';
 import { isRecognizedWord } from './spelling';
 import type { Match } from './types';
 import { createWordSet, isBoundary } from './words';
+
+/** Random letters often spell a shorter word. */
+const MIN_TELLING_WORD_LENGTH = 3;
 
 const foreignWords = createWordSet(FOREIGN_WORDS);
 
@@ -20,4 +24,17 @@ export function isForeignLanguage(matches: readonly Match[]): boolean {
 export function isGibberish(repairedWords: readonly string[]): boolean {
   const words = repairedWords.filter(isWord);
   return words.filter(isRecognizedWord).length < words.length / 2;
+}
+
+/** True for text in another language, and for text with no English in it, such as "asdf" or "😀". */
+export function lacksEnglish(words: readonly string[]): boolean {
+  const hasVocabularyWord = words.some(
+    (word) => word.length >= MIN_TELLING_WORD_LENGTH && LEXICON.has(word),
+  );
+  return (
+    !words.some(isWord) ||
+    isForeignLanguage(matchPhrases(words)) ||
+    (!hasVocabularyWord &&
+      isGibberish(words.filter((word) => word.length >= MIN_TELLING_WORD_LENGTH)))
+  );
 }

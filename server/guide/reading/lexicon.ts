@@ -3,7 +3,7 @@ import pluralize from 'pluralize';
 import { isEnglishWord } from './dictionary';
 import { listTermTiers, type Term } from './terms';
 import type { Match, Sense } from './types';
-import { COMMA, splitPhrase, STOP } from './words';
+import { COLON, COMMA, splitPhrase, STOP } from './words';
 
 /** Returns `term` in the other grammatical number and, for two words, written as one. */
 function listVariants({ text, sense }: Term): Term[] {
@@ -33,6 +33,7 @@ function buildLexicon(): Map<string, Sense[]> {
   const lexicon = new Map<string, Sense[]>([
     [STOP, [{ kind: 'cue', cue: 'stop', label: STOP }]],
     [COMMA, [{ kind: 'cue', cue: 'comma', label: COMMA }]],
+    [COLON, [{ kind: 'cue', cue: 'comma', label: COLON }]],
   ]);
   const addTerms = (terms: readonly Term[], canShare: (sense: Sense, other: Sense) => boolean) => {
     const earlierSenses = new Set([...lexicon.values()].flat());

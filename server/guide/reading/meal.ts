@@ -6,7 +6,8 @@ import { isCue } from './senses';
 import type { Food, Mention, Token } from './types';
 
 export const PROMINENCE_WEIGHTS: Record<Prominence, number> = { 1: 0.2, 2: 0.5, 3: 1 };
-const ACCOMPANIMENT_FACTOR = 0.6;
+const ACCOMPANIMENT_FACTOR = 0.7;
+const LATER_DISH_FACTOR = 0.8;
 const MAX_FOOD_COUNT = 8;
 const MAX_LABEL_TERM_COUNT = 3;
 
@@ -42,8 +43,10 @@ export function readMeal(mentions: readonly FoodMention[], tokens: readonly Toke
     // A detached description, as in "the curry is spicy", belongs to the main dish.
     const label = getDishLabel(isNamed(dish) ? dish : (mainDish ?? dish));
     return dish.map(({ entry, tokenIndex }) => {
-      const factor = sidesIndex >= 0 && tokenIndex > sidesIndex ? ACCOMPANIMENT_FACTOR : 1;
-      const term = pluralize.singular(tokens[tokenIndex]?.text ?? '');
+      const isSide = sidesIndex >= 0 && tokenIndex > sidesIndex;
+      const isLaterDish = dish !== mainDish && isNamed(dish);
+      const factor = (isSide ? ACCOMPANIMENT_FACTOR : 1) * (isLaterDish ? LATER_DISH_FACTOR : 1);
+      const term = pluralize.singular(tokens[tokenIndex]?.text ?? '').replaceAll(' ', '');
       return { term, label, entry, share: PROMINENCE_WEIGHTS[entry.prominence] * factor };
     });
   });

@@ -39,13 +39,18 @@ const COMPLAINTS = [
   'and im (?:done|out|asleep|gone)',
 ];
 const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
+/** A complaint later in the sentence, as in "the last one was 9% and way too much". */
+const LATER_COMPLAINT =
+  /^[^.!?\d]*\b(?:too (?:much|strong|heavy|boozy|high|big|bitter)|never again|regret|mistake|(?:knocked|wrecked|floored|flattened|killed|destroyed) me)/;
 const NEGATION =
   /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|shouldnt)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
 const DIRECT_NEGATION =
   /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont) (?:want|go|give me))(?: anything| to go| beers?)? $/;
+const REJECTED_QUANTITY =
+  /\b(?:no|not|none of|without|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being))* $/;
 const METRIC_NAME = /\b(?:abv|alcohol|strength|ibus?|bitterness|srm)\b/g;
 const PHRASE_END =
-  /^(?: ?$| ?[,.!?;)]| (?:please|pls|and|but|with|for|that|if|though|tonight|thanks)\b)/;
+  /^(?: ?$| ?[,.!?;)]| (?:please|pls|plz|and|but|with|for|that|if|tho|though|tonight|today|thanks|thx|not?|nothing|nor|so|i|im|ive|as|because|cos|cuz|since|ideally|preferably|something|anything|this|ok|okay|is|would)\b)/;
 const NOT_A_STRENGTH =
   /^ (?:dark|cocoa|cacao|chocolate|sure|off|milk|fat|battery|chance|raise|tip)\b/;
 
@@ -55,6 +60,9 @@ const STRICT_MARGIN = 0.01;
 const TOLERANCES: Record<Metric, number> = { abv: 0.5, ibu: 8, srm: 4 };
 
 type Bounds = Omit<NumericLimit, 'metric'>;
+
+/** `isApproximate` marks a number that came without a comparison, such as "around 6%". */
+type StatedLimit = NumericLimit & { isApproximate?: boolean };
 
 function readBounds(value: number, before: string, after: string): Bounds | undefined {
   const atMost = { min: 0, max: value };
@@ -79,7 +87,7 @@ function getMetric(name = ''): Metric {
   return name === 'srm' ? 'srm' : 'abv';
 }
 
-function readLimit(quantity: RegExpExecArray, text: string): NumericLimit | undefined {
+function readLimit(quantity: RegExpExecArray, text: string): StatedLimit | undefined {
   const [matched, first, second, plusSign = '', unit] = quantity;
   const end = quantity.index + matched.length;
   const before = text.slice(Math.max(0, quantity.index - CONTEXT_LENGTH), quantity.index);
@@ -108,7 +116,20 @@ function readLimit(quantity: RegExpExecArray, text: string): NumericLimit | unde
   }
   if (bounds) return { metric, ...bounds };
   if (!metricName || NOT_A_STRENGTH.test(after)) return undefined;
-  return { metric, min: Math.max(0, min - TOLERANCES[metric]), max: max + TOLERANCES[metric] };
+  const tolerance = TOLERANCES[metric];
+  if (LATER_COMPLAINT.test(after) || REJECTED_QUANTITY.test(before))
+    return { metric, min: 0, max: max - 2 * tolerance, isApproximate: true };
+  return { metric, min: Math.max(0, min - tolerance), max: max + tolerance, isApproximate: true };
+}
+
+/** In "I usually drink 8% but tonight 5% tops", the first number is only background. */
+function removeBackground(limits: readonly StatedLimit[]): NumericLimit[] {
+  const boundedMetrics = new Set(
+    limits.flatMap((limit) => (limit.isApproximate ? [] : limit.metric)),
+  );
+  return limits.flatMap(({ isApproximate, ...limit }) =>
+    isApproximate && boundedMetrics.has(limit.metric) ? [] : limit,
+  );
 }
 
 function normalizeNumbers(text: string): string {
@@ -137,7 +158,7 @@ function removeComparison(text: string): string {
 /** Returns the limits in `text`, such as "4.5% tops", and the text that remains without them. */
 export function extractNumericLimits(text: string): { limits: NumericLimit[]; remainder: string } {
   const normalized = normalizeNumbers(text);
-  const limits: NumericLimit[] = [];
+  const limits: StatedLimit[] = [];
   let remainder = '';
   let offset = 0;
   for (const quantity of normalized.matchAll(QUANTITY)) {
@@ -152,5 +173,8 @@ export function extractNumericLimits(text: string): { limits: NumericLimit[]; re
       AT_MOST_SUFFIX.exec(after) ?? AT_LEAST_SUFFIX.exec(after) ?? EXCESS_SUFFIX.exec(after);
     offset += suffix?.[0].length ?? 0;
   }
-  return { limits, remainder: limits.length > 0 ? remainder + normalized.slice(offset) : text };
+  return {
+    limits: removeBackground(limits),
+    remainder: limits.length > 0 ? remainder + normalized.slice(offset) : text,
+  };
 }

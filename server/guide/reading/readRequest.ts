@@ -1,4 +1,4 @@
-import { isForeignLanguage, isGibberish } from './language';
+import { isForeignLanguage, isGibberish, lacksEnglish } from './language';
 import { matchPhrases } from './lexicon';
 import { readMeal } from './meal';
 import { extractNumericLimits } from './numericLimits';
@@ -6,7 +6,7 @@ import { chooseSenses, isCue } from './senses';
 import { repairWords } from './spelling';
 import { readMentions } from './stances';
 import { describeTemperatures } from './temperatures';
-import type { Mention, Reading, Sense, Stance, Token } from './types';
+import type { Match, Mention, Reading, Sense, Stance, Token } from './types';
 import { splitText } from './words';
 
 /** Beer at or below this ABV is sold as alcohol-free, allowing for the tolerance of "about 0.5%". */
@@ -27,9 +27,15 @@ function removeRepeats<Item extends { entry: object; stance: Stance }>(mentions:
   });
 }
 
+function isNamedDish({ senses }: Match): boolean {
+  return senses.length === 1 && senses[0]?.kind === 'food' && senses[0].entry.prominence === 3;
+}
+
 function readTokens(text: string): Token[] {
   const words = splitText(text);
-  if (isForeignLanguage(matchPhrases(words))) return [];
+  const matches = matchPhrases(words);
+  // Only a dish can be trusted in another language, where a flavor or a style may be negated.
+  if (isForeignLanguage(matches)) return chooseSenses(matches.filter(isNamedDish));
   const repairedWords = repairWords(words);
   return isGibberish(repairedWords) ? [] : chooseSenses(matchPhrases(repairedWords));
 }
@@ -63,6 +69,11 @@ export function readRequest(text: string): Reading {
     intents,
     isUnderstood: mentions.length > 0 || limits.length > 0 || isBareOrder,
   };
+}
+
+/** True when `text` is not English and none of it was understood. */
+export function isUnreadable(text: string): boolean {
+  return lacksEnglish(splitText(text)) && !readRequest(text).isUnderstood;
 }
 
 /** Reads the flavors of a journal note. Typos are left alone, since a request carries 20 notes. */

@@ -1,4 +1,4 @@
-import { FILLER_WORDS, PRONOUNS } from '../vocabulary/grammar';
+import { FILLER_WORDS, LINKING_WORDS, PRONOUNS } from '../vocabulary/grammar';
 import { isCue } from './senses';
 import type { Mention, Token } from './types';
 import { createWordSet } from './words';
@@ -10,16 +10,25 @@ const MAX_GAP = 3;
 
 const fillerWords = createWordSet(FILLER_WORDS);
 const pronouns = createWordSet(PRONOUNS);
+const functionWords = createWordSet([FILLER_WORDS, LINKING_WORDS, PRONOUNS].join());
 
 /** A token with the mention that cues update. Only terms have one. */
 export type Slot = Token & { mention: Mention | undefined };
 
-function isAboutBeer({ kind }: Mention): boolean {
+export function isPronoun(word: string): boolean {
+  return pronouns.has(word);
+}
+
+export function isFunctionWord(word: string): boolean {
+  return functionWords.has(word);
+}
+
+export function isAboutBeer({ kind }: Mention): boolean {
   return kind === 'flavor' || kind === 'styles' || kind === 'drink';
 }
 
 /** Nobody asks for less of these, so "not bitter and refreshing" negates only the first term. */
-function isPraise(mention: Mention): boolean {
+export function isPraise(mention: Mention): boolean {
   return (
     mention.kind === 'flavor' &&
     ['refreshing', 'easygoing', 'smooth', 'crisp', 'flavorful', 'lowAlcohol'].includes(
@@ -37,17 +46,24 @@ export function getPreceding(slots: readonly Slot[], index: number): Slot[] {
 }
 
 /** True for the rest of "no IPAs, sours or stouts", false for that of "not bitter, fruity". */
-function continuesList(rest: readonly Slot[], objects: readonly Mention[]): boolean {
+function continuesList(
+  rest: readonly Slot[],
+  objects: readonly Mention[],
+  isDislike: boolean,
+): boolean {
   const items: Mention[] = [];
   let hasOr = false;
+  let isOrder = false;
   for (const { text, sense, mention } of rest) {
     if (mention && isAboutBeer(mention) && !isPraise(mention)) items.push(mention);
     else if (isCue(sense, 'or')) hasOr = true;
     else if (
       text === 'just' ||
-      !(isCue(sense, 'comma', 'and', 'beer', 'taste') || fillerWords.has(text))
+      !(isCue(sense, 'comma', 'and', 'beer', 'taste', 'neutral') || fillerWords.has(text))
     ) {
       if (isCue(sense, 'acceptance')) return false;
+      isOrder = isCue(sense, 'approval') || text === 'instead' || text === 'maybe';
+      if (isOrder && !hasOr && items.length === 1) return false;
       break;
     }
   }
@@ -58,6 +74,7 @@ function continuesList(rest: readonly Slot[], objects: readonly Mention[]): bool
   const isPluralStyle = items[0]?.kind === 'styles' && /s$/.test(rest[0]?.text ?? '');
   return (
     hasOr ||
+    (isDislike && !isOrder && (list.length >= 3 || isCue(rest[1]?.sense, 'beer', 'neutral'))) ||
     (isNounList &&
       (list.length >= 3 || isPluralStyle || list.every(({ kind }) => kind === 'flavor')))
   );
@@ -69,6 +86,8 @@ export type Scope = { objects: Mention[]; gap: number; namesBeer: boolean };
 export function readScope(slots: readonly Slot[], index: number): Scope {
   const following = getFollowing(slots, index);
   const scope: Scope = { objects: [], gap: 0, namesBeer: false };
+  const cue = slots[index];
+  const isDislike = isCue(cue?.sense, 'dislike', 'exception') || cue?.text === 'no';
   let hasPronoun = false;
   for (const [offset, { text, sense, mention }] of following.entries()) {
     const hasObject = scope.objects.length > 0;
@@ -82,13 +101,17 @@ export function readScope(slots: readonly Slot[], index: number): Scope {
       scope.objects.push(mention);
       if (!isAboutBeer(mention)) break;
     } else if (isCue(sense, 'comma')) {
-      if (!hasObject || !continuesList(following.slice(offset + 1), scope.objects)) break;
+      if (!hasObject || !continuesList(following.slice(offset + 1), scope.objects, isDislike))
+        break;
     } else if (isCue(sense, 'desire', 'with', 'more') || text === 'just') {
       const isExample = text === 'like' || isCue(following[offset - 1]?.sense, 'or');
       if (!isExample && (hasObject || hasPronoun || scope.gap > 0)) break;
     } else if (isCue(sense, 'beer')) {
       scope.namesBeer = true;
-    } else if (sense && !isCue(sense, 'and', 'or', 'taste', 'excess', 'neutral', 'sufficiency')) {
+    } else if (
+      sense &&
+      !isCue(sense, 'and', 'or', 'taste', 'excess', 'neutral', 'sufficiency', 'disapproval')
+    ) {
       break;
     } else if (pronouns.has(text)) {
       hasPronoun = true;

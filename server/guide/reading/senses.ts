@@ -1,3 +1,4 @@
+import type { QualityId } from '../taste/qualities';
 import type { Cue } from '../vocabulary/grammar';
 import type { DishTrait } from '../vocabulary/types';
 import { LEXICON } from './lexicon';
@@ -16,6 +17,16 @@ const BEER_CUES: readonly Cue[] = [
 
 /** Taste cues that make no simile by themselves, as in "make my steak taste better". */
 const TASTE_VERBS = ['taste', 'tastes', 'tasting', 'smell', 'smells', 'finish', 'finishes'];
+
+const NON_TASTE_QUALITY_IDS: readonly QualityId[] = [
+  'hazy',
+  'pale',
+  'amber',
+  'dark',
+  'strong',
+  'light',
+  'lowAlcohol',
+];
 
 const DISH_TRAIT_FLAVORS: Partial<Record<DishTrait, string>> = {
   cocoa: 'chocolate',
@@ -118,6 +129,12 @@ function chooseSense(
   // A modifier of a dish, as in "bitter greens" or "bourbon glaze", says nothing about the beer.
   if ((next?.kind === 'food' || isCue(next, 'meal')) && !isNegated) {
     return food ?? (first.kind === 'styles' && first.role === 'style' ? first : undefined);
+  }
+  // The look or strength of another drink, as in "cloudy cider", is not asked of the beer.
+  if (next?.kind === 'drink' && !isNegated) {
+    if (first.kind === 'food' && first.role !== 'dish') return undefined;
+    if (first.kind === 'flavor')
+      return NON_TASTE_QUALITY_IDS.includes(first.entry.qualities[0]) ? undefined : first;
   }
   if (isCue(next, 'taste', 'beer') || next?.kind === 'styles')
     return findSense(match, 'flavor') ?? first;

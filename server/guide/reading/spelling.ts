@@ -36,7 +36,9 @@ for (const word of knownWords) {
 function getSoundKey(word: string): string {
   return word
     .replace(/ph/g, 'f')
-    .replace(/sch/g, 'sh')
+    .replace(/s?ch/g, 'sh')
+    .replace(/ight/g, 'ite')
+    .replace(/(?:ou|ow)e?r/g, 'or')
     .replace(/ck|q|c(?![ehiy])/g, 'k')
     .replace(/z|c(?=[eiy])/g, 's')
     .replace(/w/g, 'v')

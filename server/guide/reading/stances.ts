@@ -1,4 +1,4 @@
-import { type Cue, LINKING_WORDS } from '../vocabulary/grammar';
+import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../vocabulary/grammar';
 import { BEER_SKEPTIC } from '../vocabulary/moods';
 import {
   findGradedFlavors,
@@ -10,9 +10,12 @@ import {
 } from './scope';
 import { isCue } from './senses';
 import type { Mention, Stance, Token } from './types';
+import { findRejectedTerms } from './verdicts';
 import { createWordSet } from './words';
 
-const linkingWords = createWordSet(LINKING_WORDS);
+const copulas = createWordSet(COPULAS);
+const openingNegations = createWordSet(OPENING_NEGATIONS);
+const closingNegations = createWordSet(CLOSING_NEGATIONS);
 
 function setStance(mentions: readonly Mention[], stance: Stance): void {
   for (const mention of mentions) mention.stance = stance;
@@ -35,7 +38,6 @@ function applyNegation(slots: readonly Slot[], index: number): Scope {
   return scope;
 }
 
-/** With no object, a negated verb is a complaint about its subject: "sours don't suit me". */
 function applyPlainNegation(slots: readonly Slot[], index: number): void {
   // "It isn't summer without a witbier" is a double negative.
   if (
@@ -44,23 +46,7 @@ function applyPlainNegation(slots: readonly Slot[], index: number): void {
     slots[index - 1]?.sense?.kind !== 'flavor'
   )
     return;
-  if (applyNegation(slots, index).objects.length > 0) return;
-  const previous = getPreceding(slots, index).find(
-    ({ text, sense }) => !linkingWords.has(text) && !isCue(sense, 'beer', 'taste'),
-  );
-  if (
-    previous?.mention &&
-    !isCue(slots[index + 1]?.sense, 'dislike', 'rejection') &&
-    isVerbNegation(slots, index)
-  ) {
-    setStance(findSubjects(slots, index), 'avoided');
-  }
-}
-
-function isVerbNegation(slots: readonly Slot[], index: number): boolean {
-  return (
-    /nt$|^never$/.test(slots[index]?.text ?? '') || linkingWords.has(slots[index - 1]?.text ?? '')
-  );
+  applyNegation(slots, index);
 }
 
 function isNegated(slots: readonly Slot[], index: number): boolean {
@@ -70,8 +56,7 @@ function isNegated(slots: readonly Slot[], index: number): boolean {
 function applyDislike(slots: readonly Slot[], slot: Slot, index: number): void {
   if (isNegated(slots, index)) return;
   const { objects, gap, namesBeer } = applyNegation(slots, index);
-  if (objects.length > 0 || gap > 0) return;
-  if (namesBeer) {
+  if (objects.length === 0 && gap === 0 && namesBeer) {
     slot.mention = {
       kind: 'occasion',
       entry: BEER_SKEPTIC,
@@ -79,8 +64,6 @@ function applyDislike(slots: readonly Slot[], slot: Slot, index: number): void {
       stance: 'wanted',
       tokenIndex: index,
     };
-  } else {
-    setStance(findSubjects(slots, index), 'avoided');
   }
 }
 
@@ -88,11 +71,11 @@ function applyExcess(slots: readonly Slot[], index: number): void {
   const flavors = findGradedFlavors(slots, index);
   const isComplaint = flavors.some(({ stance }) => stance === 'wanted');
   setStance(flavors, 'moderated');
-  if (!isComplaint) return;
-  // "Guinness is too heavy" also rules out Guinness.
   const hasCopula = getPreceding(slots, index)
     .slice(0, 3)
-    .some(({ text }) => linkingWords.has(text));
+    .some(({ text }) => copulas.has(text));
+  // "Guinness is too heavy" and "Guinness is too full-on" also rule out Guinness.
+  if (!isComplaint && (flavors.length > 0 || !hasCopula || isNegated(slots, index))) return;
   for (const subject of findSubjects(slots, index).filter(({ stance }) => stance === 'wanted')) {
     if (subject.kind === 'styles') subject.stance = 'baseline';
     else if (subject.kind === 'flavor' && hasCopula && index - subject.tokenIndex <= 4)
@@ -122,7 +105,34 @@ function applyRetraction(slots: readonly Slot[], index: number): void {
   if (isCategory && mention.stance === 'avoided') mention.stance = 'wanted';
 }
 
+function applyComparison(slots: readonly Slot[], index: number): void {
+  const { objects } = readScope(slots, index);
+  // "I'd rather go thirsty than drink an IPA" compares nothing.
+  if (getPreceding(slots, index).some(({ text }) => text === 'rather' || text === 'sooner')) {
+    setStance(objects, 'avoided');
+    return;
+  }
+  setStance(
+    objects.filter(({ kind }) => kind === 'styles'),
+    'baseline',
+  );
+  setStance(findGradedFlavors(slots, index), 'moderated');
+}
+
+function isClauseEdge(slot: Slot | undefined): boolean {
+  return !slot || isCue(slot.sense, 'stop', 'comma', 'reset', 'and', 'approval');
+}
+
+function applyEdgeNegation(slots: readonly Slot[], { text }: Slot, index: number): void {
+  const [previous, next] = [slots[index - 1], slots[index + 1]];
+  if (openingNegations.has(text) && isClauseEdge(previous) && next?.mention?.kind === 'styles')
+    setStance(readScope(slots, index).objects, 'avoided');
+  if (closingNegations.has(text) && isClauseEdge(next) && previous?.mention)
+    setStance(findSubjects(slots, index), 'avoided');
+}
+
 function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
+  applyEdgeNegation(slots, slot, index);
   if (slot.sense?.kind !== 'cue') return;
   switch (slot.sense.cue) {
     case 'negation':
@@ -133,9 +143,6 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
       break;
     case 'exception':
       if (!isPrecededBy(slots, index, 'negation', 'dislike')) applyNegation(slots, index);
-      break;
-    case 'rejection':
-      if (!isNegated(slots, index)) setStance(findSubjects(slots, index), 'avoided');
       break;
     case 'tolerance':
       setStance(readScope(slots, index).objects, 'tolerated');
@@ -155,6 +162,9 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
     case 'less':
       setStance(findGradedFlavors(slots, index), 'less');
       break;
+    case 'reduction':
+      setStance(findSubjects(slots, index), 'avoided');
+      break;
     case 'more':
       applyMore(slots, index);
       break;
@@ -162,11 +172,7 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
       applyAlternative(slots, index);
       break;
     case 'than':
-      setStance(
-        readScope(slots, index).objects.filter(({ kind }) => kind === 'styles'),
-        'baseline',
-      );
-      setStance(findGradedFlavors(slots, index), 'moderated');
+      applyComparison(slots, index);
       break;
   }
 }
@@ -186,6 +192,7 @@ export function readMentions(tokens: readonly Token[]): Mention[] {
     const stance = sense.kind === 'flavor' ? sense.initialStance : 'wanted';
     return { text, sense, mention: { stance, tokenIndex, ...sense } };
   });
+  setStance(findRejectedTerms(slots), 'avoided');
   slots.forEach((slot, index) => applyCue(slots, slot, index));
   return slots.map(({ mention }) => mention).filter((mention) => mention !== undefined);
 }

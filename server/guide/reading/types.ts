@@ -43,7 +43,10 @@ export type Mention<Kind extends Sense['kind'] = Sense['kind']> = Extract<Sense,
   tokenIndex: number;
 };
 
-/** `label` names the whole dish that `term` is part of. The shares of a reading add up to 1. */
+/**
+ * `term` is a comparison key, singular and without spaces, and `label` names the whole dish that it
+ * is part of. The shares of a reading add up to 1.
+ */
 export type Food = { term: string; label: string; entry: FoodEntry; share: number };
 
 /** Inclusive bounds. */

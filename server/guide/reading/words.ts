@@ -8,6 +8,7 @@ import type { TermList } from '../vocabulary/types';
 /** Boundary markers. They are symbols, since folding removes punctuation. */
 export const STOP = '|';
 export const COMMA = '^';
+export const COLON = '~';
 
 export function splitTerms(terms: TermList = ''): string[] {
   return terms
@@ -47,19 +48,26 @@ export function splitPhrase(phrase: string): string[] {
 }
 
 export function isBoundary(word: string | undefined): boolean {
-  return word === STOP || word === COMMA;
+  return word === STOP || word === COMMA || word === COLON;
 }
 
-/** Returns the canonical words of `text`, with `COMMA` after a clause and `STOP` after a sentence. */
+/** Returns the canonical words of `text`, with a boundary marker after each clause. */
 export function splitText(text: string): string[] {
   const marked = text
     .replace(/\bw\/(o\b)?/gi, (_match, isNegated?: string) => (isNegated ? 'without' : 'with '))
     .replace(/\b(st|dr|mt|[jw])\./gi, '$1 ')
-    .replace(/\b(hates?|dislikes?|avoid|no) ?(?::| - )/gi, '$1 ')
+    .replace(/\b(hates?|dislikes?|avoid) - /gi, '$1: ')
+    .replace(/\b[0-3] ?(?:\/|out of) ?10\b|👎|🤮|🤢|❌|🚫|🙅/giu, ' yuck ')
+    .replace(
+      /\b(hop|smoke|fruit|roast|funk|spice|sugar|bitterness|IPA)[- ]?(?:free|less)\b/gi,
+      ', no $1, ',
+    )
+    .replace(/\bno (?=\w+ yes\b)/gi, 'no, ')
     .replaceAll('/', ' or ')
     .replace(/[^\P{S}+`´]|\ufe0f|\u200d/gu, (symbol) => ` ${FOOD_EMOJI[symbol] ?? ''} `)
     .replace(/[.!?;…\n]+/g, ` ${STOP} `)
-    .replace(/[,:()–—]| -+ /g, ` ${COMMA} `);
+    .replaceAll(':', ` ${COLON} `)
+    .replace(/[,()–—]| -+ /g, ` ${COMMA} `);
   return splitPhrase(marked).filter(
     (word, index, words) => !(isBoundary(word) && isBoundary(words[index - 1])),
   );

@@ -13,6 +13,8 @@ import type { Evidence } from './types';
 const QUALITY_POINTS = 9;
 const PICK_POINTS = 4;
 const ENFORCED_FACTOR = 0.4;
+const TOLERATED_FACTOR = 0.5;
+const RELATIVE_FACTOR = 0.3;
 const DISLIKE_POINTS = -4.5;
 const MAX_ECHOED_WORD_COUNT = 3;
 const MAX_RESTRAINED_MEASURE = 0.45;
@@ -104,6 +106,9 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
       stance === 'less' ||
       (stance === 'moderated' && baseline.stance === 'baseline'));
   const desires = reading.flavors.filter((flavor) => isDesired(flavor) && !isRelative(flavor));
+  // "Dark is fine" is a hint when nothing else is asked for, and otherwise only permission.
+  const hasWish = desires.length + reading.foods.length > 0 || reading.styles.some(isDesired);
+  const toleratedFactor = hasWish ? 0 : TOLERATED_FACTOR;
   const evidence: Evidence[] = [
     {
       ...describeDesires(style, desires),
@@ -115,7 +120,10 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
     if (baseline && isRelative(flavor)) {
       evidence.push(...describeComparison(style, flavor, baseline));
       // The filter guarantees the direction, so likeness to the baseline may outweigh distance.
-      if (isDesired(flavor)) evidence.push({ points: scoreDesire(style, flavor) / 2 });
+      if (isDesired(flavor))
+        evidence.push({ points: RELATIVE_FACTOR * scoreDesire(style, flavor) });
+    } else if (flavor.stance === 'tolerated' && flavor.initialStance === 'wanted') {
+      evidence.push({ points: toleratedFactor * scoreDesire(style, flavor) });
     } else if (isUnwanted(flavor)) {
       evidence.push(
         { points: DISLIKE_POINTS * QUALITIES[qualityId].measure(style) },

@@ -1,4 +1,3 @@
-import { STYLES } from '@/content/styles';
 import type { Style } from '@/content/types';
 
 import { readRequest } from '../reading/readRequest';
@@ -14,6 +13,7 @@ import type { Evidence } from './types';
 
 const PICK_POINTS = 12;
 const CLASSIC_PAIRING_POINTS = 9;
+const MIN_CLASSIC_RANK = 0.55;
 const CATALOG_PAIRING_POINTS = 2;
 const SPECIFIC_DISH_FACTOR = 1.4;
 const NO_AFFINITY_POINTS = -2;
@@ -35,27 +35,32 @@ function readDishTerms(dish: string): string[] {
   return readRequest(`eating ${dish}`).foods.map(({ term }) => term);
 }
 
-const classicDishesByStyle = new Map(
-  STYLES.map(({ id, pairings }) => [
-    id,
-    [
-      ...splitTerms(CLASSIC_PAIRINGS[id]).map((dish) => ({
-        terms: readDishTerms(dish),
-        points: CLASSIC_PAIRING_POINTS,
-      })),
-      ...pairings.map((dish) => ({ terms: readDishTerms(dish), points: CATALOG_PAIRING_POINTS })),
-    ],
-  ]),
+const getClassicDishes = precompute(({ id }) =>
+  splitTerms(CLASSIC_PAIRINGS[id]).map(readDishTerms),
 );
+const getCatalogDishes = precompute(({ pairings }) => pairings.map(readDishTerms));
 
-/** A classic dish counts when the meal has all of its terms, by how much of the meal they are. */
+/** Returns 1 when the meal is exactly the dish, and less the more else either of them holds. */
+function measureDishMatch(terms: readonly string[], foods: readonly Food[]): number {
+  const sharedFoods = foods.filter(({ term }) => terms.includes(term));
+  if (sharedFoods.length < (terms.length > 1 ? 2 : 1)) return 0;
+  const mealCoverage = sumBy(sharedFoods, ({ share }) => share);
+  const dishCoverage = Math.min(1, sharedFoods.length / terms.length);
+  return mealCoverage ** 2 * dishCoverage * (terms.length > 1 ? SPECIFIC_DISH_FACTOR : 1);
+}
+
+function findBestMatch(dishes: readonly string[][], foods: readonly Food[]): number {
+  return Math.max(0, ...dishes.map((terms) => measureDishMatch(terms, foods)));
+}
+
+/** A classic pairing also lifts a style that the dish's entry ranks low or leaves out. */
 function scoreClassicPairing(style: Style, foods: readonly Food[]): number {
-  const scores = (classicDishesByStyle.get(style.id) ?? []).map(({ terms, points }) => {
-    if (!terms.every((term) => foods.some((food) => food.term === term))) return 0;
-    const coverage = sumBy(foods, ({ term, share }) => (terms.includes(term) ? share : 0));
-    return points * coverage ** 2 * (terms.length > 1 ? SPECIFIC_DISH_FACTOR : 1);
-  });
-  return Math.max(0, ...scores);
+  const rank = sumBy(foods, ({ entry, share }) => share * scoreRank(entry.picks, style.id));
+  const classicPoints = CLASSIC_PAIRING_POINTS + PICK_POINTS * Math.max(0, MIN_CLASSIC_RANK - rank);
+  return Math.max(
+    classicPoints * findBestMatch(getClassicDishes(style), foods),
+    CATALOG_PAIRING_POINTS * findBestMatch(getCatalogDishes(style), foods),
+  );
 }
 
 function scoreFood(style: Style, { label, entry, share }: Food): Evidence[] {

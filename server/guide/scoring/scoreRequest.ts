@@ -1,12 +1,13 @@
 import type { Origin } from '@/content/origins';
 import type { Style } from '@/content/types';
+import { getStyle } from '@/data/catalog';
 
 import { constrainMetric } from '../filtering/constraints';
 import { PROMINENCE_WEIGHTS } from '../reading/meal';
 import { isDesired, isUnwanted } from '../reading/stances';
 import type { Mention, Reading } from '../reading/types';
 import { formatList, formatMetric } from '../speaking/format';
-import { CLOSE_SIMILARITY, getSimilarity, sumBy } from '../taste/measures';
+import { CLOSE_SIMILARITY, getSharedTagRatio, getSimilarity, sumBy } from '../taste/measures';
 import { hasQuality, QUALITIES } from '../taste/qualities';
 import { HOUSE_PICKS } from '../vocabulary/intents';
 import type { DrinkEntry, OccasionEntry } from '../vocabulary/types';
@@ -19,6 +20,7 @@ const PICK_POINTS = 8;
 const QUALITY_POINTS = 4;
 const NAMED_STYLE_POINTS = 8;
 const SIMILARITY_POINTS = 10;
+const SHARED_TAG_POINTS = 3;
 const DISLIKED_DISTANCE_POINTS = 2;
 /** Smoke, sourness and strength need a reason, so they lose every tie. */
 const ACQUIRED_TASTE_POINTS = -1;
@@ -88,9 +90,10 @@ function scoreDrink(style: Style, drink: Mention<'drink'>): Evidence {
 function scoreNamedStyles(
   style: Style,
   mention: Mention<'styles'>,
-  { intents }: Reading,
+  { intents, flavors, limits }: Reading,
 ): Evidence {
   const { styleIds, role, label, stance } = mention;
+  const isRelative = limits.length > 0 || flavors.some((flavor) => flavor.stance !== 'wanted');
   const similarities = styleIds.map((styleId) => getSimilarity(styleId, style.id));
   // The most typical style of a group counts as much as the nearest one.
   const similarity = ((similarities[0] ?? 0) + Math.max(...similarities)) / 2;
@@ -101,7 +104,12 @@ function scoreNamedStyles(
   const factor = stance === 'tolerated' ? BACKGROUND_FACTOR : 1;
 
   if (!styleIds.includes(style.id)) {
-    const points = factor * SIMILARITY_POINTS * similarity;
+    // "Old Rasputin but lighter" is far from its baseline in weight, and should still taste like it.
+    const tagPoints = isRelative
+      ? SHARED_TAG_POINTS *
+        Math.max(...styleIds.map((styleId) => getSharedTagRatio(getStyle(styleId), style)))
+      : 0;
+    const points = factor * (SIMILARITY_POINTS * similarity + tagPoints);
     return similarity >= CLOSE_SIMILARITY
       ? { topic: 'neighbor', subject: formatBaseline(mention), points }
       : { points };
@@ -111,7 +119,7 @@ function scoreNamedStyles(
   return {
     topic: NAMED_STYLE_TOPICS[role],
     subject: label,
-    points: factor * (SIMILARITY_POINTS + bonus),
+    points: factor * (SIMILARITY_POINTS + bonus + (isRelative ? SHARED_TAG_POINTS : 0)),
   };
 }
 

@@ -3,15 +3,11 @@ import type { Recommendation } from '@/data/guide/contract';
 
 import { PAIRING_RULES } from '../scoring/pairingRules';
 import type { Evidence, ScoredStyle, Topic } from '../scoring/types';
-import { findContrast, getComparative } from '../taste/comparatives';
+import { findContrast } from '../taste/comparatives';
+import { CONTRAST_PHRASINGS } from './contrastPhrasings';
 import { listNotices, type Situation } from './notices';
 import { PAIRING_PHRASINGS } from './pairingPhrasings';
-import {
-  CONTRAST_PHRASINGS,
-  FIRST_PICK_PHRASINGS,
-  LATER_PICK_PHRASINGS,
-  REQUEST_PHRASINGS,
-} from './requestPhrasings';
+import { FIRST_PICK_PHRASINGS, LATER_PICK_PHRASINGS, REQUEST_PHRASINGS } from './requestPhrasings';
 import { STYLE_ASIDES } from './styleAsides';
 import { TASTE_LINES } from './tasteLines';
 import type { SentencePlan } from './types';
@@ -32,6 +28,11 @@ const ECHOING_TOPICS: readonly Topic[] = [
   'excludedStyle',
   'house',
 ];
+
+/** Topics that give no reason, and so add nothing to another remark. */
+const LEAD_ONLY_TOPICS: readonly Topic[] = ['house', 'dish', 'dishWeight'];
+
+type Outline = (SentencePlan | undefined)[];
 
 type Remark = Evidence & { topic: Topic };
 
@@ -68,7 +69,7 @@ function planRemarks(
   if (!lead) return [];
   const support = remarks.find(
     ({ topic, subject, detail }) =>
-      topic !== 'house' &&
+      !LEAD_ONLY_TOPICS.includes(topic) &&
       topic !== lead.topic &&
       (subject ?? detail) !== (lead.subject ?? lead.detail) &&
       (topic === 'limit' || topic === 'strength' || !history.topics.has(topic)),
@@ -85,13 +86,7 @@ function planRemarks(
 
 function planContrast(style: Style, firstStyle: Style): SentencePlan | undefined {
   const qualityId = findContrast(style, firstStyle);
-  return (
-    qualityId && {
-      phrasings: CONTRAST_PHRASINGS,
-      subject: firstStyle.name,
-      detail: getComparative(qualityId, 'more'),
-    }
-  );
+  return qualityId && { phrasings: CONTRAST_PHRASINGS[qualityId], subject: firstStyle.name };
 }
 
 function planReason(
@@ -102,21 +97,25 @@ function planReason(
 ): SentencePlan[] {
   const taste = { phrasings: TASTE_LINES[pick.style.id] };
   const aside = { phrasings: STYLE_ASIDES[pick.style.id] };
-  const notices = listNotices(situation, rank);
+  const notices = listNotices(situation, pick.style, rank);
   const [lead, support] = situation.isUnderstood ? planRemarks(pick, rank, situation, history) : [];
   const contrast = planContrast(pick.style, history.firstStyle);
+  const isLeadNeeded = lead !== undefined && !ECHOING_TOPICS.includes(lead.topic);
 
-  let plans: (SentencePlan | undefined)[] = [lead, taste, support ?? aside];
+  const fullOutline: Outline = [lead, taste, support ?? aside];
+  // The later picks take different outlines, so that no answer has one rhythm throughout.
+  const laterOutlines: Outline[] = [
+    fullOutline,
+    [taste, isLeadNeeded ? lead : aside, support ?? contrast],
+    [lead ?? aside, taste, support],
+    [taste, lead ?? aside, support],
+    [lead, taste, support ?? contrast ?? aside],
+    [taste, isLeadNeeded ? lead : support, aside],
+  ];
+  const offset = Math.floor(hashToFraction(situation.seedText) * laterOutlines.length);
+  let plans = rank === 0 ? fullOutline : laterOutlines[(offset + rank) % laterOutlines.length];
   if (notices.length > 0) plans = [...notices, taste, lead];
-  // One later pick opens on its taste and is set against the first, to vary the rhythm.
-  else if (rank === 1 + Math.round(hashToFraction(situation.seedText))) {
-    const repeatsRequest = lead && ECHOING_TOPICS.includes(lead.topic);
-    plans =
-      contrast && repeatsRequest
-        ? [taste, contrast, support]
-        : [taste, lead ?? aside, support ?? contrast];
-  }
-  return plans.filter((plan) => plan !== undefined).slice(0, MAX_SENTENCE_COUNT);
+  return (plans ?? []).filter((plan) => plan !== undefined).slice(0, MAX_SENTENCE_COUNT);
 }
 
 export function composeReasons(

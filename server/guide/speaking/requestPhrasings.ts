@@ -5,6 +5,9 @@ type Phrasings = Record<RequestTopic, readonly string[]>;
 /** Usable for any pick. Each topic needs three different opening words, one for each pick. */
 export const REQUEST_PHRASINGS: Phrasings = {
   dish: [
+    'Pour it with the {subject} and see how little is left of either.',
+    'A bite of the {subject}, a sip of this, and you’ll see why it made the list.',
+    'There’s a place for it beside the {subject} any night of the week.',
     'It’s a tried and trusted partner for the {subject}.',
     'I’m always happy to see {aStyle} next to the {subject}.',
     'You won’t go wrong pouring it with the {subject}.',
@@ -15,6 +18,9 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'This can sit beside the {subject} without either getting lost.',
   ],
   flavor: [
+    'You asked for {subject}, and that’s this style all over.',
+    'Anyone hunting for {subject} gets here sooner or later.',
+    'No need to look further for {subject}.',
     'You wanted {subject}, and {aStyle} comes straight to mind.',
     'For {subject}, you can count on this one.',
     'If it’s {subject} you’re after, you’ll find it here.',
@@ -47,6 +53,8 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'It earns its place {subject}.',
   ],
   drink: [
+    'What carries over from your {subject} is the {detail}.',
+    'Coming from {subject}, look out for the {detail}.',
     '{subject} drinkers tend to feel at home with its {detail}.',
     'The bridge from your {subject} is the {detail}.',
     'You’ll recognize the {detail} from your {subject}.',
@@ -58,13 +66,16 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'I’d try this on any {subject} fan.',
   ],
   orderedStyle: [
+    'No tour of {subject} is complete without {aStyle}.',
+    'As {subject} goes, this is one I’d order myself.',
     'You mentioned {subject}, so here’s {aStyle}.',
     'In the {subject} line, this is well worth a glass.',
     'If it’s {subject} you want, this is a good place to look.',
   ],
   excludedStyle: [
+    'You ruled out {subject}, so I’ve looked on another shelf.',
     'With {subject} off the table, I’d go this way.',
-    'It’s a long way from {subject}, which I gather is the point.',
+    'It isn’t {subject}, which I gather is the point.',
     'Nobody will mistake this for {subject}.',
   ],
   nearestStyle: [
@@ -79,12 +90,17 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'Going by {subject}, you’ll feel at home with {aStyle}.',
   ],
   neighbor: [
+    'Fans of {subject} rarely need persuading.',
+    'Start from {subject}, wander a little, and you end up here.',
+    'There’s a family resemblance to {subject}.',
     'It’s a short step from {subject}, with an accent of its own.',
     'If you know {subject}, you’ll find plenty that’s familiar.',
     'This lives a door or two down from {subject}.',
     'Think of it as a cousin of {subject}.',
   ],
   comparison: [
+    'You wanted something {detail} than {subject}, and here it is.',
+    'Coming from {subject}, you’ll notice right away that it’s {detail}.',
     'It’s {detail} than {subject}, just as you wanted.',
     'Next to {subject}, you’ll find this {detail}.',
     '{aStyle} comes out {detail} than {subject}.',
@@ -96,12 +112,18 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'For a taste of {subject}, it’s a fine place to start.',
   ],
   limit: [
+    'Figure on {detail} or so.',
+    'The usual one runs about {detail}, so you’re within bounds.',
+    'On paper it’s around {detail}, though each brewery differs.',
+    'Count on about {detail}, and glance at the can in case.',
     'A typical one is about {detail}, which fits, though labels vary.',
     'Expect around {detail}, in line with what you asked.',
     'Most sit near {detail}, but check the label to be sure.',
     'At roughly {detail}, it meets your number.',
   ],
   strength: [
+    'It usually lands around {detail}.',
+    'The label will say {detail} or thereabouts.',
     'A typical one is about {detail}.',
     'Expect around {detail} alcohol.',
     'Most come in near {detail}.',
@@ -142,10 +164,12 @@ export const REQUEST_PHRASINGS: Phrasings = {
 
 export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
   dish: [
+    'Put the {subject} in front of me and this is what I’d order.',
     'With the {subject}, {aStyle} is the first thing I’d reach for.',
     'For the {subject}, I’d start right here.',
   ],
   flavor: [
+    'Start here for {subject}.',
     'When someone asks for {subject}, my hand goes to this tap first.',
     'For {subject}, it’s hard to beat {aStyle}.',
     'Ask me for {subject} and this is what lands in front of you.',
@@ -160,11 +184,16 @@ export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
 
 export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
   dish: [
+    'Don’t overlook {aStyle} with the {subject}, either.',
+    'It takes the {subject} in a different direction, and that works too.',
+    'Were we sharing the {subject}, I’d get one of these for the table as well.',
     'Another good way to go with the {subject} is {aStyle}.',
     'Or try {aStyle} with the {subject}.',
     '{aStyle} does right by the {subject} too.',
   ],
   flavor: [
+    'It also fits the bill for {subject}.',
+    'Still on the trail of {subject}, I’d stop here next.',
     'Here’s another way to get {subject}.',
     '{aStyle} gets you {subject} by a different road.',
     'This is another one I pour when people want {subject}.',
@@ -178,13 +207,3 @@ export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {
   drink: ['Another way in from your {subject} is through the {detail} here.'],
   orderedStyle: ['Here’s another side of {subject}.', 'Staying with {subject}, try {aStyle}.'],
 };
-
-/** `{subject}` is the first pick and `{detail}` a comparative. */
-export const CONTRAST_PHRASINGS = [
-  'Take it over the {subject} if you’d like something {detail}.',
-  'It suits the same moment as the {subject}, but it’s {detail}.',
-  'I’ve put it in as a {detail} alternative to the {subject}.',
-  'Between this and the {subject}, this one’s {detail}.',
-  'Compared with the {subject}, this is the {detail} way to go.',
-  'If the {subject} sounds close but you want it {detail}, here you are.',
-];

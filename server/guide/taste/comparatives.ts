@@ -28,7 +28,7 @@ const COMPARATIVES: Partial<Record<QualityId, [more: string, less: string]>> = {
   fizzy: ['livelier', 'less fizzy'],
 };
 
-const CONTRAST_QUALITY_IDS: readonly QualityId[] = [
+const CONTRAST_QUALITY_IDS = [
   'smoke',
   'tart',
   'dark',
@@ -42,8 +42,10 @@ const CONTRAST_QUALITY_IDS: readonly QualityId[] = [
   'light',
   'malty',
   'bitter',
-];
-const MIN_CONTRAST = 0.19;
+] as const satisfies readonly QualityId[];
+const MIN_CONTRAST = 0.3;
+
+export type ContrastQualityId = (typeof CONTRAST_QUALITY_IDS)[number];
 
 export function getComparative(qualityId: QualityId, direction: 'more' | 'less'): string {
   const { noun } = QUALITIES[qualityId];
@@ -52,7 +54,7 @@ export function getComparative(qualityId: QualityId, direction: 'more' | 'less')
 }
 
 /** Returns the quality of `style` that most sets it apart from `other`, if any does clearly. */
-export function findContrast(style: Style, other: Style): QualityId | undefined {
+export function findContrast(style: Style, other: Style): ContrastQualityId | undefined {
   const getDifference = (id: QualityId) =>
     QUALITIES[id].measure(style) - QUALITIES[id].measure(other);
   return CONTRAST_QUALITY_IDS.filter(

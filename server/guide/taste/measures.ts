@@ -18,6 +18,12 @@ export function precompute<Value>(compute: (style: Style) => Value): (style: Sty
   return (style) => values.get(style) ?? compute(style);
 }
 
+/** Returns the fraction of the flavor tags of `source` that `target` also has. */
+export function getSharedTagRatio(source: Style, target: Style): number {
+  const sharedTags = source.flavorTags.filter((tag) => target.flavorTags.includes(tag));
+  return sharedTags.length / source.flavorTags.length;
+}
+
 function computeSimilarity(source: Style, target: Style): number {
   if (source === target) return 1;
   const traits = Object.keys(source.traits) as TasteTrait[];
@@ -26,10 +32,9 @@ function computeSimilarity(source: Style, target: Style): number {
     (getMetricMidpoint(source, 'abv') - getMetricMidpoint(target, 'abv')) / 2,
     (getMetricMidpoint(source, 'srm') - getMetricMidpoint(target, 'srm')) / 6,
   );
-  const sharedTagCount = source.flavorTags.filter((tag) => target.flavorTags.includes(tag)).length;
   return (
     0.6 * rescale(distance, 7, 1) +
-    0.12 * (sharedTagCount / source.flavorTags.length) +
+    0.12 * getSharedTagRatio(source, target) +
     (source.familyId === target.familyId ? 0.06 : 0) +
     (source.nearbyStyleIds.includes(target.id) ? 0.15 : 0)
   );

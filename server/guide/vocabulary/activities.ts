@@ -4,7 +4,10 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   {
     terms: `mowing, mowed, mow, lawn, lawnmower, yard work, yard, cutting the grass,
       cut the grass, mowing the grass, gardening, weeding, digging, landscaping, building a fence,
-      chopping wood, roofing`,
+      chopping wood, roofing, hedge, hedges, trimming, strimming, mulch, mulching, allotment,
+      pressure washing, power washing, gutters, laying a patio, building a deck, building a shed,
+      splitting wood, splitting logs, stacking wood, baling, haying, job site, building site,
+      pouring concrete, washing the car, planting, pruning`,
     setting: 'after honest work outdoors',
     lines: [
       'Put the tools down; {aStyle} is how that job should end.',
@@ -24,8 +27,11 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `chores, cleaning, housework, laundry, moving day, moving house,
-      helped a friend move, moving boxes, unpacking, painting, DIY, garage, renovating, decorating`,
+    terms: `chores, cleaning, housework, laundry, moving day, moving house, helped a friend move,
+      moving boxes, unpacking, painting, DIY, garage, renovating, decorating, IKEA, flat-pack,
+      assembling furniture, wallpapering, tiling, plastering, sanding, drywall, ironing,
+      vacuuming, hoovering, decluttering, spring cleaning, deep clean, moved in, just moved in,
+      new apartment, new flat, workshop, woodworking, tinkering, fixing my bike`,
     setting: 'once the chores are done',
     lines: [
       'A finished job deserves something that takes no work at all.',
@@ -45,7 +51,11 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   {
     terms: `hike, hiking, hiked, trail, summit, run, running, ran, jog, marathon, 5k, 10k,
       workout, gym, bike ride, cycling, biking, climbing, bouldering, surfing, tennis, pickleball,
-      softball, five-a-side, yoga, exercise, long walk, kayaking, paddling, backpacking`,
+      softball, five-a-side, yoga, exercise, long walk, kayaking, paddling, backpacking,
+      half marathon, parkrun, triathlon, ultra, long run, long ride, century ride,
+      mountain biking, spin class, CrossFit, leg day, lifting, padel, badminton, volleyball,
+      frisbee, rowing, canoeing, paddleboarding, trek, trekking, ramble, Munro, scramble,
+      dog walk, skateboarding`,
     setting: 'once you’ve caught your breath',
     lines: [
       'Have a glass of water first, and then {aStyle} will taste wonderful.',
@@ -66,9 +76,11 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `beach, pool, poolside, lake, lakeside, river, seaside, dock, boat, pontoon,
-      sailing, tubing, floating, island, vacation, on holiday, cruise, resort, hot tub, sand,
-      swimming, by the sea, by the ocean, fishing, shower`,
+    terms: `beach, pool, poolside, lake, lakeside, river, seaside, dock, boat, pontoon, sailing,
+      tubing, floating, island, vacation, on holiday, cruise, resort, hot tub, sand, swimming,
+      by the sea, by the ocean, fishing, shower, sun lounger, lounger, deckchair, cabana,
+      palm trees, flip-flops, snorkeling, lazy river, swim, lido, pier, marina, yacht, houseboat,
+      narrowboat, canal, harbor, harbour, waves, surf, shore, coast, all-inclusive`,
     setting: 'by the water',
     lines: [
       'If you can see water from where you’re sitting, {aStyle} is the right call.',
@@ -89,7 +101,9 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   },
   {
     terms: `patio, porch, deck, terrace, balcony, rooftop, backyard, garden, beer garden,
-      biergarten, hammock, sunset, golden hour, picnic, park, al fresco, sitting outside, outdoors`,
+      biergarten, hammock, sunset, golden hour, picnic, park, al fresco, sitting outside,
+      outdoors, stoop, veranda, courtyard, lawn chair, porch swing, fire escape, sundowner,
+      sundown, pergola, gazebo, croquet, cornhole, bocce, pétanque, garden party`,
     setting: 'for sitting outside',
     lines: [
       'Fresh air and {aStyle} improve each other.',
@@ -110,7 +124,8 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   },
   {
     terms: `campfire, bonfire, fire pit, camping, campsite, around the fire, around a fire,
-      stargazing, under the stars, in the woods`,
+      stargazing, under the stars, in the woods, Bonfire Night, Guy Fawkes, tent, glamping,
+      camper van, caravan, chiminea, embers, meteor shower, northern lights`,
     setting: 'around a fire',
     lines: [
       'There’s something about {aStyle} that makes sense with sparks going up.',
@@ -198,10 +213,13 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `game day, the game, big game, a game, the match, match day, football, footy,
-      soccer, baseball, basketball, hockey, rugby, cricket, Super Bowl, World Cup, playoffs,
-      tailgate, tailgating, ballpark, ball game, stadium, sports, golf, bowling, darts, NFL, NBA,
-      F1`,
+    terms: `game day, the game, big game, a game, the match, match day, football, footy, soccer,
+      baseball, basketball, hockey, rugby, cricket, Super Bowl, World Cup, playoffs, tailgate,
+      tailgating, ballpark, ball game, stadium, sports, golf, bowling, darts, NFL, NBA, F1,
+      test match, the Ashes, Six Nations, Premier League, Champions League, cup final, derby day,
+      March Madness, World Series, Stanley Cup, Wimbledon, Grand Prix, NASCAR, UFC, boxing,
+      fight night, wrestling, kickoff, halftime, innings, doubleheader, bleachers, fantasy draft,
+      RedZone, snooker, billiards, shooting pool`,
     setting: 'with a game on',
     lines: [
       'You can enjoy {aStyle} without taking your eyes off the action.',
@@ -218,6 +236,22 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
       'session-ipa',
       'american-pale-ale',
       'vienna-lager',
+    ],
+  },
+  {
+    terms: `bath, bubble bath, long bath, bathtub, in the tub, a soak, long soak, face mask, spa,
+      spa day, spa night, pamper, pampering, self-care, manicure, pedicure, painting my nails,
+      bath bomb, massage`,
+    setting: 'for a bit of pampering',
+    prominence: 3,
+    qualities: ['fruity', 'smooth'],
+    picks: [
+      'witbier',
+      'fruit-lambic',
+      'hefeweizen',
+      'belgian-blond',
+      'berliner-weisse',
+      'milk-stout',
     ],
   },
 ];

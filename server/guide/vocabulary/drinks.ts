@@ -3,10 +3,11 @@ import type { DrinkEntry } from './types';
 /** Spirits, cocktails, cider and soft drinks. */
 export const DRINKS: readonly DrinkEntry[] = [
   {
-    terms: `whiskey, whisky, bourbon, rye whiskey, rye, Irish whiskey, Jameson,
-      Jack Daniel’s, Maker’s Mark, Jim Beam, Buffalo Trace, Bulleit, Woodford Reserve,
-      Wild Turkey, Crown Royal, Old Fashioned, Manhattan, Sazerac, mint julep, Rob Roy,
-      Rusty Nail, Vieux Carré, brown spirits`,
+    terms: `whiskey, whisky, bourbon, rye whiskey, rye, Irish whiskey, Jameson, Jack Daniel’s,
+      Maker’s Mark, Jim Beam, Buffalo Trace, Bulleit, Woodford Reserve, Wild Turkey, Crown Royal,
+      Old Fashioned, Manhattan, Sazerac, mint julep, Rob Roy, Rusty Nail, Vieux Carré,
+      brown spirits, Blanton’s, Pappy, Eagle Rare, Knob Creek, Four Roses, Elijah Craig,
+      Redbreast, Bushmills, Tullamore Dew, Southern Comfort, Fireball`,
     qualities: ['caramel', 'warming'],
     picks: [
       'barley-wine',
@@ -105,8 +106,9 @@ export const DRINKS: readonly DrinkEntry[] = [
     picks: ['witbier', 'berliner-weisse', 'american-wheat', 'hefeweizen', 'gose'],
   },
   {
-    terms: `Negroni, Campari, Boulevardier, amaro, Fernet, vermouth, Cynar, Jägermeister,
-      Malört, grapefruit juice`,
+    terms: `Negroni, Campari, Boulevardier, amaro, Fernet, vermouth, Cynar, Jägermeister, Malört,
+      grapefruit juice, Americano cocktail, sbagliato, Averna, Montenegro, Suze, Angostura,
+      Paper Plane, Jungle Bird, chinotto, Underberg, Unicum, greyhound`,
     qualities: ['bitter', 'citrus'],
     picks: [
       'american-ipa',
@@ -165,8 +167,9 @@ export const DRINKS: readonly DrinkEntry[] = [
     picks: ['gose', 'rauchbier', 'berliner-weisse', 'vienna-lager'],
   },
   {
-    terms: `espresso martini, White Russian, Black Russian, Irish coffee, Baileys,
-      Irish cream, Kahlúa, mudslide, eggnog`,
+    terms: `espresso martini, White Russian, Black Russian, Irish coffee, Baileys, Irish cream,
+      Kahlúa, mudslide, eggnog, Tia Maria, Amarula, RumChata, brandy Alexander, chocolate martini,
+      carajillo, coffee liqueur, cream liqueur, Frangelico, advocaat, coquito`,
     qualities: ['coffee', 'creamy', 'sweet'],
     picks: ['milk-stout', 'imperial-stout', 'oatmeal-stout', 'baltic-porter'],
   },
@@ -239,9 +242,10 @@ export const DRINKS: readonly DrinkEntry[] = [
     picks: ['dunkelweizen', 'dubbel', 'milk-stout', 'witbier'],
   },
   {
-    terms: `cola, Coke, Coca-Cola, Pepsi, Dr Pepper, root beer, cream soda, soda,
-      soft drink, rum and Coke, Jack and Coke, whiskey and Coke, Cuba libre, Long Island iced tea,
-      sarsaparilla`,
+    terms: `cola, Coke, Coca-Cola, Pepsi, Dr Pepper, root beer, cream soda, soda, soft drink,
+      rum and Coke, Jack and Coke, whiskey and Coke, Cuba libre, Long Island iced tea,
+      sarsaparilla, Diet Coke, Coke Zero, cherry Coke, Irn-Bru, dandelion and burdock, malta,
+      Supermalt, birch beer`,
     qualities: ['caramel', 'sweet'],
     picks: ['munich-dunkel', 'milk-stout', 'dubbel', 'brown-ale', 'dark-mild', 'doppelbock'],
   },

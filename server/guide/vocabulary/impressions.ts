@@ -3,7 +3,7 @@ import type { FlavorEntry } from './types';
 /** Words for a beer's strength and general character. */
 export const IMPRESSIONS: readonly FlavorEntry[] = [
   {
-    nouns: `easy-drinking, easygoing, approachable, crushable, drinkable, simple, gentle,
+    adjectives: `easy-drinking, easygoing, approachable, crushable, drinkable, simple, gentle,
       mild, uncomplicated, quaffable`,
     paraphrases: `easy, easy to drink, goes down easy, go down easy, easy drinker, no fuss,
       no frills, no nonsense, nothing fancy, nothing crazy, straightforward, basic, inoffensive,
@@ -22,13 +22,12 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    adjectives: 'boozy, high-gravity',
-    nouns: 'strong, potent, high-strength',
+    adjectives: 'strong, potent, high-strength, boozy, high-gravity',
     paraphrases: `high alcohol, high ABV, high in alcohol, high percentage, high octane, big beer,
       something big, big and, packs a punch, pack a punch, heavy hitter, hard-hitting, stiff,
       heady, powerful, imperial, rocket fuel, wallop, hair on my chest, hairs on my chest,
       booziness, kick like a mule, sneaks up on you, one and done, some muscle, high test,
-      strongest, booziest, biggest`,
+      strongest, booziest, biggest, oomph, horsepower, firepower, grunt`,
     complaints: 'goes to my head, goes straight to my head',
     scales: 'alcohol, ABV, booze, alcoholic, strength, alcohol content, percentage',
     qualities: ['strong'],
@@ -44,7 +43,7 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    nouns: 'low alcohol, sessionable, low ABV, low strength',
+    adjectives: 'low-alcohol, sessionable, low-ABV, low-strength',
     paraphrases: `session, session beer, weak, weakest, low in alcohol, lowest alcohol,
       lowest ABV, low percentage, low gravity, mid strength, small beer, table beer, clear head,
       clear-headed, keep my wits, stay sharp, pace myself, pacing myself, early start, up early,
@@ -71,14 +70,15 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    nouns: 'lean',
+    adjectives: 'lean',
     paraphrases: `low calorie, low cal, low carb, fewer calories, on a diet, watching my weight,
       counting calories, keto, skinny`,
     qualities: ['light', 'lowAlcohol'],
     picks: ['american-lager', 'berliner-weisse', 'session-ipa', 'dark-mild', 'irish-stout', 'gose'],
   },
   {
-    nouns: 'warming, warmth',
+    adjectives: 'warming',
+    nouns: 'warmth',
     paraphrases: `warm me, warms me, warms you, warm up, warm my bones, warm the bones,
       warm the soul, something warm, warmer, hug in a glass, warm hug`,
     qualities: ['warming'],
@@ -92,10 +92,9 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    adjectives: 'punchy',
-    nouns: 'bold, intense, robust, assertive, aggressive',
+    adjectives: 'bold, intense, robust, assertive, aggressive, punchy',
     paraphrases: `big flavor, strong flavor, strong flavors, strong tasting, strong taste,
-      in your face, extreme, face-melting, punch, oomph, a kick, knock my socks off,
+      in your face, extreme, face-melting, punch, a kick, knock my socks off,
       punch me in the face, loud, intensity`,
     complaints: 'overpowering, overpower, overwhelming, overwhelm, drown out',
     qualities: ['bold'],
@@ -110,7 +109,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    nouns: 'flavorful, character, full-flavored',
+    adjectives: 'flavorful, full-flavored',
+    nouns: 'character',
     paraphrases: `lots of flavor, plenty of flavor, full of flavor, has flavor, with flavor,
       actual flavor, some flavor, real flavor, characterful, personality, interesting,
       tastes of something`,
@@ -128,7 +128,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    nouns: 'complex, layered, depth, complexity, nuanced, sophisticated',
+    adjectives: 'complex, layered, nuanced, sophisticated',
+    nouns: 'depth, complexity',
     paraphrases: `deep, sipper, sipping, slow sipper, sip slowly, slowly, savor, savour, nurse,
       contemplative, fancy, elegant, refined, classy, posh, something special, age-worthy, cellar,
       vintage, think about, take my time, linger over`,
@@ -144,18 +145,20 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    adjectives: 'quirky',
-    nouns: 'unusual, weird, strange, wild, unique, offbeat, exotic',
+    adjectives: 'unusual, weird, strange, wild, unique, offbeat, exotic, quirky',
     paraphrases: `weirdest, strangest, wildest, craziest, oddest, odd, oddball, bizarre,
       out there, off the wall, left field, off the beaten path, off the beaten track, obscure,
       rare beer, experimental, challenge me, challenging, blow my mind, curveball, unexpected,
       unconventional, acquired taste, polarizing, divisive, tried everything, had everything,
-      comfort zone, out of the ordinary, niche, esoteric`,
+      comfort zone, out of the ordinary, niche, esoteric, never heard of it, wacky, kooky, freaky,
+      bonkers, outlandish, peculiar, eccentric, uncommon, lesser-known, underrated, deep cut,
+      hidden gem`,
     qualities: ['unusual'],
     picks: ['rauchbier', 'gueuze', 'gose', 'flanders-red', 'saison'],
   },
   {
-    nouns: 'balanced, balance, medium-bodied',
+    adjectives: 'balanced, medium-bodied',
+    nouns: 'balance',
     paraphrases: `well-balanced, middle of the road, middle ground, in between, medium body,
       all-rounder, versatile, food-friendly, goes with everything, goes with anything`,
     qualities: ['easygoing', 'malty'],
@@ -170,7 +173,7 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     ],
   },
   {
-    nouns: 'classic, traditional, old-school',
+    adjectives: 'classic, traditional, old-school',
     paraphrases: 'timeless, old world, proper pint, proper beer',
     qualities: ['easygoing'],
     picks: [

@@ -12,8 +12,8 @@ export const INTENTS = {
   different: `different, something new, anything new, new style, what else, something else,
     anything else, what other, alternative, branch out, branching out, expand, broaden, move on,
     moving on, beyond, graduate from, step up from, next step, change from, for a change,
-    change it up, switch it up, mix it up, in a rut, upgrade, step up, level up, nudge, into craft, toward craft,
-    craft version, craft equivalent`,
+    change it up, switch it up, mix it up, upgrade, step up, level up, nudge, into craft,
+    toward craft, craft version, craft equivalent`,
   /** Logged styles are not recommended. */
   untried: "haven't tried, haven't had, never tried, never had, not tried, new to me, new stamp",
   /** An open request, answered with house picks. */

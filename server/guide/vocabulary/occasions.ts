@@ -2,10 +2,12 @@ import type { OccasionEntry } from './types';
 
 export const OCCASIONS: readonly OccasionEntry[] = [
   {
-    terms: `party, crowd, crowd-pleaser, everyone, everybody, guests, friends over,
-      people over, get-together, gathering, potluck, housewarming, reunion, mixed group, group,
-      hosting, keg, cooler, coworkers, colleagues, happy hour, work event, networking, in-laws,
-      neighbors`,
+    terms: `party, crowd, crowd-pleaser, everyone, everybody, guests, friends over, people over,
+      get-together, gathering, potluck, housewarming, reunion, mixed group, group, hosting, keg,
+      cooler, coworkers, colleagues, happy hour, work event, networking, in-laws, neighbors,
+      baby shower, office party, family gathering, family reunion, all sorts, mixed crowd,
+      mixed tastes, picky, please everyone, suit everyone, nobody will hate, offend nobody,
+      big group, twenty people, open house, christening, stag do, bachelor party, BYOB`,
     setting: 'for a crowd with mixed tastes',
     lines: [
       'With a room to please, {aStyle} is the one that doesn’t get left in the fridge.',
@@ -48,9 +50,11 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `movie, movie night, film, Netflix, TV, telly, binge watching, box set,
-      video games, gaming, board game, game night, poker, cards, trivia, quiz night, pub quiz,
-      D&D, DnD, puzzle, karaoke`,
+    terms: `movie, movie night, film, Netflix, TV, telly, binge watching, box set, video games,
+      gaming, board game, game night, poker, cards, trivia, quiz night, pub quiz, D&D, DnD,
+      puzzle, karaoke, Xbox, PlayStation, PS5, Nintendo, Mario Kart, Zelda, Minecraft, Catan,
+      Scrabble, Monopoly, mahjong, cribbage, jigsaw, Lego, anime, sitcom, rom-com, reality TV,
+      documentary, Eurovision, Bake Off, movie marathon, podcast, Warhammer`,
     setting: 'for a night of screens or games',
     lines: [
       'You want something you can enjoy without losing the plot, and that’s {aStyle}.',
@@ -69,7 +73,8 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: 'book, reading, novel, crossword, knitting, bath',
+    terms: `book, reading, novel, crossword, knitting, reading nook, paperback, Kindle, audiobook,
+      Agatha Christie, Sherlock Holmes, Tolkien, Dickens, sudoku, crochet`,
     setting: 'with a good book',
     lines: [
       'You can forget about {aStyle} for a chapter and it’ll be all the better for it.',
@@ -107,9 +112,13 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `dinner party, impress, impressive, fancy dinner, fine dining, tasting menu,
-      gift, present, host gift, black tie, gala, meeting the parents, meeting her parents,
-      meeting his parents, boss is coming, client dinner, show off, feeling fancy`,
+    terms: `dinner party, impress, impressive, fancy dinner, fine dining, tasting menu, gift,
+      present, host gift, black tie, gala, meeting the parents, meeting her parents,
+      meeting his parents, boss is coming, client dinner, show off, feeling fancy, seem classy,
+      look classy, look sophisticated, seem sophisticated, know what I’m doing, father-in-law,
+      mother-in-law, future in-laws, new boss, thank-you gift, gallery opening, soirée,
+      cocktail party, book club, wine snob, wine snobs, foodie, foodies, white tablecloth,
+      Michelin, dressed up`,
     setting: 'when you want to make an impression',
     lines: [
       'Turn up with {aStyle} and people will assume you know things.',
@@ -140,8 +149,10 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     picks: ['german-pils', 'saison', 'gueuze', 'kolsch', 'gose', 'witbier', 'berliner-weisse'],
   },
   {
-    terms: `Christmas, Xmas, Christmas Eve, holidays, holiday season, festive, yule,
-      Hanukkah, Boxing Day, wrapping presents, decorating the tree, carols`,
+    terms: `Christmas, Xmas, Christmas Eve, holidays, holiday season, festive, yule, Hanukkah,
+      Boxing Day, wrapping presents, decorating the tree, carols, Advent, Santa, stockings,
+      tinsel, mistletoe, Christmas market, putting up the tree, trimming the tree, Secret Santa,
+      Yuletide`,
     setting: 'for the holidays',
     lines: [
       'When the decorations go up, I bring out the {style}.',
@@ -212,8 +223,9 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `viking, medieval, Renaissance fair, pirate, lumberjack, hobbit, dwarf, wizard,
-      tavern, epic`,
+    terms: `viking, medieval, Renaissance fair, pirate, lumberjack, hobbit, dwarf, wizard, tavern,
+      epic, Lord of the Rings, Game of Thrones, Skyrim, Elden Ring, Witcher, Valhalla, castle,
+      knight, dragon, dragons, ren faire, sea shanty, sea shanties, mead hall`,
     setting: 'for a night worthy of a saga',
     lines: [
       'That calls for a long table, a tankard and {aStyle}.',
@@ -269,5 +281,21 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     prominence: 1,
     qualities: ['easygoing'],
     picks: ['saison', 'vienna-lager', 'munich-helles', 'american-pale-ale', 'kolsch', 'brown-ale'],
+  },
+  {
+    terms: `Burns Night, Burns supper, Robert Burns, Rabbie Burns, St Andrew’s Day, ceilidh,
+      Highland games, Highlands, kilt, bagpipes`,
+    setting: 'for a Scottish night',
+    prominence: 3,
+    qualities: ['malty', 'warming'],
+    picks: ['wee-heavy', 'oatmeal-stout', 'english-porter', 'brown-ale', 'barley-wine'],
+  },
+  {
+    terms: `Lunar New Year, Chinese New Year, Tet, Diwali, Holi, Mardi Gras, Carnival, luau,
+      street party, block party, night market, street food, food trucks, county fair, state fair`,
+    setting: 'with a lot of different plates going around',
+    prominence: 2,
+    qualities: ['refreshing', 'crisp'],
+    picks: ['german-pils', 'witbier', 'international-pale-lager', 'hefeweizen', 'saison', 'kolsch'],
   },
 ];

@@ -113,7 +113,8 @@ export const SENSATIONS: readonly FlavorEntry[] = [
     nouns: 'sweetness',
     paraphrases: `sweet tooth, sugar, candy, sweetish, on the sweet side, sweetest, like a treat,
       sweet treat, residual sugar`,
-    complaints: 'cloying, syrupy, sickly, sickly sweet, saccharine, sticky sweet',
+    complaints: `cloying, syrupy, sickly, sickly sweet, saccharine, sticky sweet, treacly,
+      tooth-aching, rot my teeth, teeth hurt, sugar bomb, cough medicine`,
     qualities: ['sweet'],
     picks: [
       'milk-stout',

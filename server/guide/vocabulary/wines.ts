@@ -53,13 +53,15 @@ export const WINES: readonly DrinkEntry[] = [
   },
   {
     terms: `Champagne, Prosecco, Cava, sparkling wine, Crémant, brut, Franciacorta, Sekt,
-      champers, French 75`,
+      champers, French 75, Moët, Veuve Clicquot, Veuve, Dom Pérignon, Bollinger, blanc de blancs,
+      English sparkling`,
     qualities: ['fizzy', 'dry'],
     picks: ['gueuze', 'saison', 'tripel', 'berliner-weisse', 'german-pils'],
   },
   {
     terms: `natural wine, natty wine, orange wine, pét-nat, skin-contact wine, skin contact,
-      vin jaune, fino, manzanilla`,
+      vin jaune, fino, manzanilla, low-intervention wine, biodynamic wine, amber wine, Jura wine,
+      dry sherry`,
     qualities: ['funk', 'tart'],
     picks: ['gueuze', 'saison', 'fruit-lambic', 'flanders-red'],
   },

@@ -46,4 +46,11 @@ describe('checkAnswer', () => {
 describe('parseCases', () => {
   it('names the line of an invalid case', () =>
     assert.throws(() => parseCases('\n{"kind":1}'), /Line 2/));
+
+  for (const limit of ['family!=sours', 'abv=5', 'color<=8']) {
+    it(`rejects the unknown limit ${limit}`, () => {
+      const line = JSON.stringify({ kind: 'abv', text: '', expect: 'answer', limits: [limit] });
+      assert.throws(() => parseCases(line), /limits/);
+    });
+  }
 });

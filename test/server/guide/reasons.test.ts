@@ -7,9 +7,9 @@ import { STYLES } from '@/content/styles';
 import { getStyle } from '@/data/catalog';
 import { LEXICON } from '@/server/guide/reading/lexicon';
 import { PAIRING_RULES } from '@/server/guide/scoring/pairingRules';
+import { CONTRAST_PHRASINGS } from '@/server/guide/speaking/contrastPhrasings';
 import { PAIRING_PHRASINGS } from '@/server/guide/speaking/pairingPhrasings';
 import {
-  CONTRAST_PHRASINGS,
   FIRST_PICK_PHRASINGS,
   LATER_PICK_PHRASINGS,
   REQUEST_PHRASINGS,
@@ -22,10 +22,9 @@ import { OCCASION_ENTRIES } from '@/server/guide/vocabulary';
 import { findFalseClaims } from './claims';
 import { recommend } from './recommend';
 
-const GENERAL_PHRASINGS = [
-  ...[REQUEST_PHRASINGS, FIRST_PICK_PHRASINGS, LATER_PICK_PHRASINGS].flatMap(Object.values).flat(),
-  ...CONTRAST_PHRASINGS,
-];
+const GENERAL_PHRASINGS = [REQUEST_PHRASINGS, FIRST_PICK_PHRASINGS, LATER_PICK_PHRASINGS]
+  .flatMap(Object.values)
+  .flat();
 
 /** For each source of wording, lists the phrasings that can be used for a style. */
 const PHRASING_SOURCES = {
@@ -35,6 +34,10 @@ const PHRASING_SOURCES = {
   'pairing phrasings': (style) =>
     Object.entries(PAIRING_RULES).flatMap(([id, rule]) =>
       rule.appliesTo(style) ? PAIRING_PHRASINGS[id] : [],
+    ),
+  contrasts: (style) =>
+    Object.entries(CONTRAST_PHRASINGS).flatMap(([id, phrasings]) =>
+      hasQuality(style, id) ? phrasings : [],
     ),
   'occasion lines': (style) =>
     OCCASION_ENTRIES.flatMap(({ picks, lines = [] }) => (picks.includes(style.id) ? lines : [])),

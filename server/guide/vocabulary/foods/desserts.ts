@@ -2,7 +2,7 @@ import type { FoodEntry } from '../types';
 
 export const DESSERTS: readonly FoodEntry[] = [
   {
-    terms: 'dessert, pudding, sweets, afters, candy, rich dessert',
+    terms: 'dessert, pudding, sweets, afters, candy, rich dessert, pud',
     prominence: 2,
     weight: 4,
     traits: ['dessert'],
@@ -233,7 +233,7 @@ export const DESSERTS: readonly FoodEntry[] = [
   {
     terms: `sticky toffee pudding, toffee pudding, sticky date pudding, treacle tart,
       banoffee pie, banoffee, butter tart, millionaire’s shortbread, malva pudding, blondies,
-      shoofly pie`,
+      shoofly pie, sticky toffee`,
     prominence: 3,
     weight: 5,
     traits: ['dessert', 'caramel'],

@@ -113,7 +113,8 @@ export const FIRM_CHEESES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: 'Gouda, Edam, young Gouda, Leerdammer',
+    terms: `Gouda, Edam, young Gouda, Leerdammer, semi-hard cheese, semi-firm cheese, firm cheese,
+      Maasdam`,
     prominence: 3,
     weight: 3,
     traits: ['fat', 'nut'],
@@ -127,8 +128,9 @@ export const FIRM_CHEESES: readonly FoodEntry[] = [
     picks: ['american-porter', 'rauchbier', 'dunkelweizen', 'english-porter', 'doppelbock'],
   },
   {
-    terms: `Gruyère, Comté, Beaufort, Appenzeller, Alpine cheese, Tilsit, Abondance,
-      nutty cheese`,
+    terms: `Gruyère, Comté, Beaufort, Appenzeller, Alpine cheese, Tilsit, Abondance, nutty cheese,
+      Pleasant Ridge Reserve, Challerhocker, Tête de Moine, L’Etivaz, Bergkäse, mountain cheese,
+      Sbrinz, Tarentaise`,
     prominence: 3,
     weight: 3,
     traits: ['fat', 'nut'],
@@ -168,7 +170,9 @@ export const FIRM_CHEESES: readonly FoodEntry[] = [
   },
   {
     terms: `Manchego, pecorino, Pecorino Romano, Romano, Idiazabal, Ossau-Iraty,
-      sheep’s milk cheese, sheep cheese, sheep’s cheese, mizithra, provolone, Mahón, Roncal, tomme`,
+      sheep’s milk cheese, sheep cheese, sheep’s cheese, mizithra, provolone, Mahón, Roncal,
+      tomme, Zamorano, Petit Basque, Garrotxa, Fiore Sardo, caciocavallo, kasseri, kefalotyri,
+      Berkswell, tomme de Savoie, ricotta salata`,
     prominence: 3,
     weight: 4,
     traits: ['salt', 'nut', 'fat'],
@@ -183,7 +187,8 @@ export const FIRM_CHEESES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: 'Havarti, Colby, Butterkäse, mild cheese, fontina, string cheese, Colby Jack',
+    terms: `Havarti, Colby, Butterkäse, mild cheese, fontina, string cheese, Colby Jack,
+      semi-soft cheese, Bel Paese, Teleme, Oaxaca cheese, Chihuahua cheese, kashkaval`,
     prominence: 3,
     weight: 2,
     traits: ['fat', 'cream'],

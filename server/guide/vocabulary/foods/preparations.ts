@@ -52,7 +52,7 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['rauchbier', 'american-porter', 'english-porter', 'schwarzbier', 'doppelbock'],
   },
   {
-    terms: 'roasted, oven-roasted, spit-roasted, caramelized, browned',
+    terms: 'roasted, oven-roasted, spit-roasted, caramelized, browned, toasted',
     prominence: 1,
     weight: 3,
     traits: ['browned'],
@@ -165,7 +165,7 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['brown-ale', 'barley-wine', 'dubbel', 'doppelbock', 'american-ipa'],
   },
   {
-    terms: 'earthy, gamey, rustic, funky, pungent',
+    terms: 'earthy, gamey, rustic, funky, pungent, stinky, smelly, reeks, whiffy',
     prominence: 1,
     weight: 3,
     traits: ['earth'],

@@ -129,8 +129,9 @@ export const PRODUCE: readonly FoodEntry[] = [
     picks: ['vienna-lager', 'german-pils', 'saison', 'american-amber-ale', 'blonde-ale'],
   },
   {
-    terms: `beans, black beans, lentils, chickpeas, lentil soup, split pea soup,
-      refried beans, white beans, black-eyed peas, minestrone, ribollita`,
+    terms: `beans, black beans, lentils, chickpeas, lentil soup, split pea soup, refried beans,
+      white beans, black-eyed peas, minestrone, ribollita, butter beans, lima beans, pinto beans,
+      kidney beans, cannellini, fava beans, broad beans, navy beans, borlotti`,
     prominence: 2,
     weight: 2,
     traits: ['earth'],

@@ -2,9 +2,10 @@ import type { FoodEntry } from '../types';
 
 export const SOFT_CHEESES: readonly FoodEntry[] = [
   {
-    terms: `blue cheese, bleu cheese, Maytag Blue, Danish blue, Cabrales, Valdeón,
-      Cashel Blue, Shropshire Blue, Bleu d’Auvergne, Fourme d’Ambert, Point Reyes,
-      Rogue River Blue, strong blue cheese, blue-veined cheese`,
+    terms: `blue cheese, bleu cheese, Maytag Blue, Danish blue, Cabrales, Valdeón, Cashel Blue,
+      Shropshire Blue, Bleu d’Auvergne, Fourme d’Ambert, Point Reyes, Rogue River Blue,
+      strong blue cheese, blue-veined cheese, Bayley Hazen, Bleu des Causses, Castello blue,
+      Buttermilk Blue`,
     prominence: 3,
     weight: 5,
     traits: ['fat', 'salt', 'funk'],
@@ -72,16 +73,19 @@ export const SOFT_CHEESES: readonly FoodEntry[] = [
   },
   {
     terms: `triple crème, triple cream, Saint-André, St André, Brillat-Savarin, Explorateur,
-      Délice de Bourgogne`,
+      Délice de Bourgogne, double crème, double cream cheese, Mt Tam, La Tur, Pierre Robert,
+      creamy cheese`,
     prominence: 3,
     weight: 3,
     traits: ['fat', 'cream'],
     picks: ['tripel', 'fruit-lambic', 'saison', 'gueuze', 'belgian-blond'],
   },
   {
-    terms: `washed-rind cheese, washed rind, Taleggio, Époisses, Morbier, Reblochon,
-      Livarot, Pont-l’Évêque, Maroilles, Stinking Bishop, Vacherin, abbey cheese, Trappist cheese,
-      Chimay cheese, stinky cheese, smelly cheese, funky cheese, farmhouse cheese`,
+    terms: `washed-rind cheese, washed rind, Taleggio, Époisses, Morbier, Reblochon, Livarot,
+      Pont-l’Évêque, Maroilles, Stinking Bishop, Vacherin, abbey cheese, Trappist cheese,
+      Chimay cheese, stinky cheese, smelly cheese, funky cheese, farmhouse cheese, Langres,
+      Saint-Nectaire, Red Hawk, Gubbeen, Durrus, Herve, Esrom, Mont d’Or, Harbison,
+      orange rind cheese, runny cheese, rind cheese, ripe cheese, pongy cheese`,
     prominence: 3,
     weight: 4,
     traits: ['fat', 'funk'],

@@ -83,8 +83,8 @@ export const SOUTH_ASIAN_DISHES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: `dal, dhal, daal, chana masala, chole, aloo gobi, rajma, baingan bharta, sambar,
-      rasam, khichdi, dosa, idli, uttapam, pav bhaji, dal bhat`,
+    terms: `dal, dhal, daal, chana masala, chole, aloo gobi, rajma, baingan bharta, khichdi,
+      pav bhaji, dal bhat`,
     prominence: 2,
     weight: 2,
     traits: ['spice', 'earth'],
@@ -212,5 +212,13 @@ export const SOUTH_ASIAN_DISHES: readonly FoodEntry[] = [
       'brown-ale',
       'international-pale-lager',
     ],
+  },
+  {
+    terms: `dosa, masala dosa, idli, uttapam, sambar, rasam, appam, hoppers, string hoppers, upma,
+      pongal, poha, dhokla, avial, coconut chutney`,
+    prominence: 3,
+    weight: 2,
+    traits: ['spice', 'acid'],
+    picks: ['witbier', 'hefeweizen', 'german-pils', 'saison', 'kolsch', 'czech-pilsner'],
   },
 ];
