@@ -5,7 +5,8 @@ import type { FamilyId } from '@/content/families';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-const LINE_LENGTH = 46;
+const LINE_LENGTH = 50;
+const FAMILIES_PER_LINE = 4;
 const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 13;
 const WIDTH = LINE_LENGTH * CHARACTER_WIDTH;
@@ -15,26 +16,31 @@ const CHARACTER_OFFSETS = Array.from(
   (_, index) => index * CHARACTER_WIDTH,
 ).join(' ');
 
+function formatLine(fields: readonly string[]): string {
+  return fields.join('<').replaceAll('-', '<').toUpperCase().padEnd(LINE_LENGTH, '<');
+}
+
 /** The two decorative code lines at the foot of a passport, spelling out the earned families. */
 export function MachineReadableZone({ familyIds }: { familyIds: readonly FamilyId[] }) {
   const { colors } = useTheme();
-  const code = `P<${t('common.appName')}<<${familyIds.join('<').replaceAll('-', '<')}`
-    .toUpperCase()
-    .padEnd(2 * LINE_LENGTH, '<');
+  const lines = [
+    formatLine(['P', t('common.appName'), '', ...familyIds.slice(0, FAMILIES_PER_LINE)]),
+    formatLine(familyIds.slice(FAMILIES_PER_LINE)),
+  ];
 
   return (
     <View aria-hidden style={styles.zone}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {[0, 1].map((lineIndex) => (
+        {lines.map((line, lineIndex) => (
           <SvgText
             key={lineIndex}
             x={CHARACTER_OFFSETS}
             y={10 + lineIndex * LINE_HEIGHT}
             fill={colors.outline}
-            fontSize={10.5}
+            fontSize={11}
             fontFamily={Platform.OS === 'ios' ? 'Menlo' : 'monospace'}
           >
-            {code.slice(lineIndex * LINE_LENGTH, (lineIndex + 1) * LINE_LENGTH)}
+            {line}
           </SvgText>
         ))}
       </Svg>

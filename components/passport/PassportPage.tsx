@@ -43,8 +43,8 @@ export function PassportPage({ passport, onSelectFamily }: StampGridProps) {
       </View>
       <StampGrid passport={passport} onSelectFamily={onSelectFamily} />
       <View style={styles.block}>
-        <Text variant="smallQuote" color="textMuted" centered>
-          {count === 0 && `${t('passport.howToEarn')} `}
+        <Text variant="smallQuote" color="textMuted" centered style={styles.note}>
+          {count === 0 && `${t('passport.howToEarn')}\n`}
           {t('passport.smallPour')}
         </Text>
         <MachineReadableZone familyIds={earnedFamilyIds} />
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexShrink: 1 },
+  note: { maxWidth: 260, alignSelf: 'center' },
   ribbon: { padding: SPACING.xs, borderRadius: RADII.field },
 });

@@ -1,5 +1,6 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { JournalLoadState } from '@/components/journal/JournalLoadState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,6 +34,13 @@ function PassportContent() {
   const [openFamilyId, setOpenFamilyId] = useState<FamilyId | null>(null);
   // The palate starts below the fold, so it renders after the first paint.
   const isPalateRendered = useDeferredValue(true, false);
+  const scrollRef = useRef<ScrollView>(null);
+  const isCompletionUnseen = passport.page.completedAt !== null && !passport.isCompletionSeen;
+
+  useEffect(() => {
+    // The tab keeps its scroll position, which could hide the completion animation.
+    if (isCompletionUnseen) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isCompletionUnseen]);
 
   useFocusEffect(
     useCallback(() => {
@@ -44,7 +52,7 @@ function PassportContent() {
 
   return (
     <>
-      <ScrollContent testID="passport-content">
+      <ScrollContent ref={scrollRef} testID="passport-content">
         <PassportPage passport={passport} onSelectFamily={setOpenFamilyId} />
         <Suggestions totals={totals} />
         {isPalateRendered && <PalateSection entries={entries} totals={totals} />}

@@ -57,7 +57,7 @@ function LandingCard({ familyId }: { familyId: FamilyId }) {
   return (
     <Animated.View
       testID="stamp-landing"
-      style={[styles.layer, styles.container, { top: insets.top + SPACING.xs }, animatedStyle]}
+      style={[styles.container, { marginTop: insets.top + SPACING.xs }, animatedStyle]}
     >
       <PassportPaper style={[styles.card, { boxShadow: `0 6px 24px ${colors.shadow}` }]}>
         <StampImpact
@@ -105,7 +105,7 @@ export function StampLanding() {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  container: { alignItems: 'center', paddingHorizontal: SPACING.sm },
+  container: { alignItems: 'center', paddingHorizontal: SPACING.sm, pointerEvents: 'none' },
   card: {
     width: '100%',
     maxWidth: 420,

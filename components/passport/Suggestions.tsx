@@ -9,10 +9,11 @@ import { t } from '@/i18n';
 import { describeSuggestion } from './drinkNextReasons';
 
 export function Suggestions({ totals }: { totals: RatingTotals }) {
+  const hasTastedStyle = totals.size > 0;
   return (
     <Section
       title={t('passport.drinkNext.title')}
-      hint={totals.size === 0 ? t('passport.drinkNext.firstStyles') : undefined}
+      hint={hasTastedStyle ? undefined : t('passport.drinkNext.firstStyles')}
     >
       {STYLE_IDS.every((styleId) => totals.has(styleId)) && (
         <Text variant="quote" color="textMuted">
@@ -27,7 +28,7 @@ export function Suggestions({ totals }: { totals: RatingTotals }) {
           caption={suggestion.earnsStamp ? t('passport.drinkNext.newStamp') : undefined}
         >
           <Text variant="meta" color="textMuted">
-            {describeSuggestion(suggestion)}
+            {hasTastedStyle ? describeSuggestion(suggestion) : suggestion.style.summary}
           </Text>
         </StyleCard>
       ))}

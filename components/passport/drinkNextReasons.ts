@@ -9,7 +9,7 @@ import { formatList } from '@/i18n/format';
 
 const MAX_CLAIM_COUNT = 2;
 
-/** A short form of the Compare summary, always from the point of view of `style`. */
+/** Shortens the Compare summary to a clause about `style` that ends in the name of `baseStyle`. */
 function describeContrast(style: Style, baseStyle: Style): string {
   const { name } = baseStyle;
   const { lead, uniqueFlavors } = summarizeDifferences([style, baseStyle]);
@@ -32,12 +32,12 @@ function describeContrast(style: Style, baseStyle: Style): string {
 }
 
 function describeRating(
-  subject: 'style' | 'family',
-  name: string,
+  messageKey: 'neighbor' | 'favorite' | 'familyRating',
+  subject: string,
   { average, count }: RatingSummary,
 ): string {
   const stars = t('passport.drinkNext.stars', { count: Number(average.toFixed(1)) });
-  return t(`passport.drinkNext.${subject}Rating`, { name, stars, count });
+  return t(`passport.drinkNext.${messageKey}`, { subject, stars, count });
 }
 
 /** Says how a pick differs from `baseStyle`, then what in the journal affects its rank. */
@@ -45,15 +45,17 @@ export function describeNearbyPick(
   { style, familyRating, isBookmarked }: NearbyPick,
   baseStyle: Style,
 ): string {
-  const sentences = [describeContrast(style, baseStyle)];
+  const sentences = [`${describeContrast(style, baseStyle)}.`];
   if (familyRating)
-    sentences.push(describeRating('family', FAMILIES_BY_ID[style.familyId].name, familyRating));
+    sentences.push(
+      describeRating('familyRating', FAMILIES_BY_ID[style.familyId].name, familyRating),
+    );
   if (isBookmarked) sentences.push(t('passport.drinkNext.bookmarked'));
   return sentences.join(' ');
 }
 
 export function describeSuggestion({ kind, style, source }: Suggestion): string {
   if (!source) return `${t(`passport.drinkNext.${kind}`)} ${style.summary}`;
-  const rating = describeRating('style', source.style.name, source.rating);
-  return kind === 'favorite' ? rating : `${rating} ${describeContrast(style, source.style)}`;
+  const subject = kind === 'favorite' ? style.name : describeContrast(style, source.style);
+  return describeRating(kind, subject, source.rating);
 }

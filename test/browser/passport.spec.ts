@@ -62,6 +62,15 @@ test('the completion animation waits while the Passport is in the background', a
   await expect(page.getByTestId('completion-confetti')).toBeVisible();
 });
 
+test('the completion animation scrolls the page into view', async ({ page }) => {
+  await openApp(page, { path: '/passport', entries: FAMILY_ENTRIES.slice(1) });
+  await page.getByTestId('best-rated-entry').last().scrollIntoViewIfNeeded();
+  await logLager(page);
+
+  await page.getByTestId('tab-passport').click();
+  await expect(page.getByTestId('page-seal')).toBeInViewport();
+});
+
 test('the completion animation does not replay after a relaunch', async ({ page }) => {
   await openApp(page, { entries: FAMILY_ENTRIES });
   await page.getByTestId('tab-passport').click();
@@ -87,17 +96,36 @@ test('a landing stamp leaves the name field focused and uncovered', async ({ pag
   await expect(nameField).toBeFocused();
 });
 
-test('the Passport works offline', async ({ page, context }) => {
-  await openApp(page, {
-    entries: createSampleEntries(new Date()),
-    settings: { analyticsEnabled: false },
+test('a landing stamp is opaque from its first frame when motion is reduced', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { path: '/entry/new?styleId=saison' });
+  const initialOpacity = page.waitForFunction(() => {
+    const landing = document.querySelector('[data-testid=stamp-landing]');
+    return landing && getComputedStyle(landing).opacity;
   });
-  await context.setOffline(true);
+  await saveEntryForm(page, 'Hayloft');
+  expect(await (await initialOpacity).jsonValue()).toBe('1');
+});
 
-  await page.getByTestId('tab-passport').click();
-  await expect(getVisibleText(page, '5 of 8 families')).toBeVisible();
-  await expect(page.getByTestId(/^drink_next-card-/)).toHaveCount(3);
-  await expect(getVisibleText(page, '11 of 50 styles tried')).toBeVisible();
-  await page.getByTestId('stamp-wheat').click();
-  await expect(getVisibleText(page, '3 of 4 tasted')).toBeVisible();
+test.describe('offline', () => {
+  // Chromium requests the favicon again when the URL changes.
+  test.use({ expectedConsoleError: /ERR_INTERNET_DISCONNECTED/ });
+
+  test('the Passport shows its stamps, suggestions, palate and family sheet', async ({
+    page,
+    context,
+  }) => {
+    await openApp(page, {
+      entries: createSampleEntries(new Date()),
+      settings: { analyticsEnabled: false },
+    });
+    await context.setOffline(true);
+
+    await page.getByTestId('tab-passport').click();
+    await expect(getVisibleText(page, '5 of 8 families')).toBeVisible();
+    await expect(page.getByTestId(/^drink_next-card-/)).toHaveCount(3);
+    await expect(getVisibleText(page, '11 of 50 styles tried')).toBeVisible();
+    await page.getByTestId('stamp-wheat').click();
+    await expect(getVisibleText(page, '3 of 4 tasted')).toBeVisible();
+  });
 });

@@ -4,7 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { formatPolarPoint, repeatShape, traceScallopedCircle } from '@/components/art/svg';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { FLAVOR_NAMES, type FlavorTag } from '@/content/flavors';
+import type { FamilyId } from '@/content/families';
+import { FLAVOR_GROUPS, FLAVOR_NAMES, type FlavorTag } from '@/content/flavors';
 import type { RatedGroup } from '@/data/passport/palate';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
@@ -19,10 +20,20 @@ const CRIMPS_PATH = repeatShape(TOOTH_COUNT, (index) => {
   return `M${formatPolarPoint(39, angle)}L${formatPolarPoint(45, angle)}`;
 });
 
-/** A flavor's average on a bottle cap, in the family color of its best-rated style. */
-export function FlavorCap({ group: { key, rating, bestStyle } }: { group: RatedGroup<FlavorTag> }) {
+/** Each flavor group uses the color of one family. */
+const COLOR_FAMILY_IDS: Record<(typeof FLAVOR_GROUPS)[number]['name'], FamilyId> = {
+  Fruit: 'sour-wild',
+  Hops: 'ipa',
+  'Malt and roast': 'pale-ale',
+  'Yeast and spice': 'abbey-farmhouse',
+  Finish: 'wheat',
+};
+
+/** A flavor's average on a bottle cap. */
+export function FlavorCap({ group: { key, rating } }: { group: RatedGroup<FlavorTag> }) {
   const { colors, getFamilyColor } = useTheme();
-  const capColor = getFamilyColor(bestStyle.familyId);
+  const flavorGroup = FLAVOR_GROUPS.find(({ tags }) => tags.some((tag) => tag === key));
+  const capColor = flavorGroup ? getFamilyColor(COLOR_FAMILY_IDS[flavorGroup.name]) : colors.action;
   const detailColor = `${colors.onAction}80`;
 
   return (

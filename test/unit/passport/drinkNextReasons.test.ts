@@ -64,9 +64,9 @@ it('mentions a bookmark', () => {
 });
 
 it.each([
-  [[5], 'You gave Hefeweizen 5 stars.'],
-  [[4, 5], 'You give Hefeweizen 4.5 stars on average.'],
-])('cites the ratings %j behind a suggestion', (ratings, expectedSentence) => {
+  [[5], 'Hefeweizen, which you gave 5 stars.'],
+  [[4, 5], 'Hefeweizen, which you give 4.5 stars on average.'],
+])('cites the ratings %j behind a suggestion', (ratings, expectedText) => {
   const [suggestion] = suggestStyles(createTotals({ hefeweizen: ratings }));
-  expect(describeSuggestion(suggestion!)).toContain(expectedSentence);
+  expect(describeSuggestion(suggestion!)).toContain(expectedText);
 });

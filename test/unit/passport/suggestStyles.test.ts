@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STYLE_IDS } from '@/content/styleIds';
 import { suggestStyles } from '@/data/drinkNext/suggestStyles';
