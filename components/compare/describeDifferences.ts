@@ -9,11 +9,9 @@ import { t } from '@/i18n';
 
 /** Returns "a", "a and b" or "a, b and c". Hermes has no `Intl.ListFormat`. */
 function joinPhrases(phrases: readonly string[]): string {
-  if (phrases.length < 2) return phrases.join('');
-  return t('compare.summary.conjunction', {
-    start: phrases.slice(0, -1).join(', '),
-    end: phrases.at(-1),
-  });
+  const start = phrases.slice(0, -1).join(', ');
+  const end = phrases.at(-1) ?? '';
+  return start === '' ? end : t('compare.summary.conjunction', { start, end });
 }
 
 /** Claims with overlapping ranges come last, after one "usually". */
@@ -51,12 +49,12 @@ export function describeDifferences(beerStyles: readonly Style[]): string {
   // With more claims the sentence gets too long, and a trait claim would repeat the flavor.
   const canNameFlavor = leadFlavor && lead.claims.length === 1 && lead.claims.every(isMetricClaim);
   const subject = canNameFlavor ? describeFlavor(leadFlavor, 'leadFlavor') : lead.style.name;
-  if (beerStyles.length === 2) {
-    const otherStyle = beerStyles.find((style) => style !== lead.style);
+  const otherStyle = beerStyles.find((style) => style !== lead.style);
+  if (otherStyle && beerStyles.length === 2) {
     return t('compare.summary.pair', {
       subject,
       claims: describeClaims(lead.claims, 'comparatives'),
-      other: otherFlavors[0] ? describeFlavor(otherFlavors[0], 'otherFlavor') : otherStyle?.name,
+      other: otherFlavors[0] ? describeFlavor(otherFlavors[0], 'otherFlavor') : otherStyle.name,
     });
   }
   return t(flavors ? 'compare.summary.tripleWithFlavors' : 'compare.summary.triple', {

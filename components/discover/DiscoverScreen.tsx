@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { SPACING } from '@/constants/layout';
 import { ORIGIN_NOTES, PAIRING_NOTES, WEEKLY_STORIES } from '@/content/stories';
 import { getEdition } from '@/data/discover/schedule';
@@ -12,7 +14,6 @@ import { useStores, useToday } from '@/hooks/useStores';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
-import { ArchiveList } from './ArchiveList';
 import { CoverStory } from './CoverStory';
 import { NoteCarousel } from './NoteCarousel';
 import { StoryRow } from './StoryRow';
@@ -46,9 +47,26 @@ export function DiscoverScreen() {
 
   return (
     <Screen title={t('common.tabs.discover')} kind="tab">
-      <ArchiveList stories={archive} header={header} />
+      <VirtualList
+        data={archive}
+        renderItem={({ item }) => <StoryRow story={item} />}
+        // Each illustration is drawn on first use, and the header fills the first screen.
+        initialNumToRender={2}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Text variant="quote" color="textMuted" style={styles.emptyArchive}>
+            {t('discover.archiveEmpty')}
+          </Text>
+        }
+        scrollResetKey={cover?.id ?? ''}
+        testID="discover-list"
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.xl } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xl, paddingTop: SPACING.lg },
+  emptyArchive: { marginTop: SPACING.md },
+});
