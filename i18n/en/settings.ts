@@ -121,8 +121,8 @@ export const settings = {
     usageCounts: 'Share usage counts',
     usageCountsHint: 'Anonymous, and never what you write',
     noteText: 'Share note text',
-    noteTextHint: 'Notes you write from now on',
-    noteTextDisabledHint: 'Needs usage counts to be on',
+    noteTextHint: 'Only notes you write from now on',
+    noteTextDisabledHint: 'Needs usage counts',
   },
   privacy: {
     title: 'What leaves your phone',

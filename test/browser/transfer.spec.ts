@@ -37,7 +37,8 @@ async function readCount(page: Page, kind: 'new' | 'existing' | 'skipped') {
 
 test('a backup restores everything into a fresh install', async ({ page }) => {
   await openApp(page, { path: '/style/gose', entries, settings: { tempUnit: 'F' } });
-  await getButton(page, /bookmark/i)
+  await page
+    .getByRole('checkbox', { name: /bookmark/i })
     .first()
     .click();
   await launchApp(page, '/settings');
