@@ -187,6 +187,7 @@ export function listConstraints(reading: Reading): Constraint[] {
     requireStyle('the styles you ruled out', ({ id }) => !excludedIds.includes(id)),
     ...flavors.filter(isUnwanted).flatMap((flavor) => constrainFlavor(flavor, reading)),
     ...flavors.filter(isDesired).flatMap((flavor) => constrainFlavor(flavor, reading)),
+    requireStyle('the style', ({ familyId }) => !intents.has('ale') || familyId !== 'lager'),
     requireStyle('the country', ({ id }) => originIds.length === 0 || originIds.includes(id)),
   ];
 }

@@ -17,25 +17,26 @@ const QUANTITY = new RegExp(
 const CONTEXT_LENGTH = 48;
 const APPROXIMATION = '(?: (?:about|around|like|say|roughly|maybe|a|the|of|is|at))* ?$';
 const BELOW = new RegExp(
-  `(?:\\b(?:under|below|beneath|sub-?|(?:less|lower|weaker|lighter|fewer) th[ae]n|south of)|<)${APPROXIMATION}`,
+  `(?:\\b(?:under|below|beneath|shy of|short of|inside|sub-?|(?:less|lower|weaker|lighter|fewer) th[ae]n|south of)|<)${APPROXIMATION}`,
 );
 const ABOVE = new RegExp(
-  `(?:\\b(?:over|above|past|beyond|exceed(?:s|ing)?|(?:more|higher|stronger|greater|bigger|heavier) th[ae]n|north of)|>)${APPROXIMATION}`,
+  `(?:\\b(?:over|above|past|beyond|top(?:ping)?|cross(?:ing)?|break(?:ing)?|in excess of|exceed(?:s|ing)?|(?:more|higher|stronger|greater|bigger|heavier) th[ae]n|north of)|>)${APPROXIMATION}`,
 );
 const AT_MOST = new RegExp(
-  `(?:\\b(?:max(?:imum)?|at most|up to|cap(?:ped)?(?: it)?|limit|ceiling|within|tops? out)(?: abv| ibus?)?:?|<=|≤)${APPROXIMATION}`,
+  `(?:\\b(?:max(?:imum)?|at most|up to|cap(?:ped)?(?: it)?|limit|ceiling|within|(?:tops?|taps?|max(?:es)?) out|stop|stops|draw the line|cut ?off|at or (?:below|under)|as high as|(?:limit|max|cap)(?: [a-z]+){1,4} is|only (?:handle|manage|allows?))(?: abv| ibus?)?:?|<=|≤)${APPROXIMATION}`,
 );
 const AT_LEAST = new RegExp(
-  `(?:\\b(?:min(?:imum)?|at ?least|upwards?|starting)(?: abv| ibus?)?:?|>=|≥)${APPROXIMATION}`,
+  `(?:\\b(?:min(?:imum)?|at ?least|upwards?|starting|floor|at or (?:above|over))(?: abv| ibus?)?:?|>=|≥)${APPROXIMATION}`,
 );
 const AT_MOST_SUFFIX =
-  /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
+  /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter|fewer|south|down|no (?:more|higher|stronger))|at (?:a push|the outside)|is (?:plenty|as (?:high|strong|far) as)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
 const AT_LEAST_SUFFIX =
-  /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the )?least|(?:or|and) (?:more|over|above|higher|stronger|up(?:wards)?))\b)/;
+  /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the )?least|(?:or|and) (?:more|over|above|higher|stronger|bigger|better|greater|beyond|north|up(?:wards)?)|upwards|(?:is )?(?:my |the )?(?:floor|minimum)|or (?:dont bother|nothing|go home|bust))\b)/;
 const COMPLAINTS = [
-  '(?:is|are|was|gets|would be) (?:way |just |a bit )?(?:too \\w+|out|a no|off limits|not for me)',
+  '(?:is|are|was|gets|would be) (?:way |just |a bit )?(?:too \\w+|out|a no|off (?:limits|the table)|not for me|pointless|water)',
   '(?:will |would |just )?(?:knock|wreck|floor|ruin|flatten|kill|destroy|put|give|make|leave)s? me',
   'goes (?:straight )?to my head',
+  '(?:is|are) (?:a )?(?:dealbreaker|hard no|no go|beyond me|pushing it|overkill)',
   'and im (?:done|out|asleep|gone)',
 ];
 const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
@@ -43,14 +44,14 @@ const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
 const LATER_COMPLAINT =
   /^[^.!?\d]*\b(?:too (?:much|strong|heavy|boozy|high|big|bitter)|never again|regret|mistake|(?:knocked|wrecked|floored|flattened|killed|destroyed) me)/;
 const NEGATION =
-  /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|shouldnt)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
+  /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|arent|aint|shouldnt|mustnt|wouldnt|couldnt|nowt|neither|nor|hate|skip|refuse)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
 const DIRECT_NEGATION =
-  /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont) (?:want|go|give me))(?: anything| to go| beers?)? $/;
+  /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont|cant|mustnt|shouldnt|not|never) (?:want|go|be|drop|dip|drink|do|bother with|give me))(?: anything| to go| beers?)? $/;
 const REJECTED_QUANTITY =
-  /\b(?:no|not|none of|without|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being))* $/;
+  /\b(?:no|not|nothing|none of|without|avoid|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being|anything|in|at|thats))* $/;
 const METRIC_NAME = /\b(?:abv|alcohol|strength|ibus?|bitterness|srm)\b/g;
 const PHRASE_END =
-  /^(?: ?$| ?[,.!?;)]| (?:please|pls|plz|and|but|with|for|that|if|tho|though|tonight|today|thanks|thx|not?|nothing|nor|so|i|im|ive|as|because|cos|cuz|since|ideally|preferably|something|anything|this|ok|okay|is|would)\b)/;
+  /^(?: ?$| ?[,.!?;)]| (?:please|pls|plz|and|but|with|for|that|if|tho|though|tonight|today|thanks|thx|not?|nothing|nor|so|i|im|ive|as|because|cos|cuz|since|ideally|preferably|something|anything|this|ok|okay|is|would|on me|range|mark)\b)/;
 const NOT_A_STRENGTH =
   /^ (?:dark|cocoa|cacao|chocolate|sure|off|milk|fat|battery|chance|raise|tip)\b/;
 
@@ -68,7 +69,10 @@ function readBounds(value: number, before: string, after: string): Bounds | unde
   const atMost = { min: 0, max: value };
   const atLeast = { min: value, max: Infinity };
   const under = { min: 0, max: value - STRICT_MARGIN };
-  if (EXCESS_SUFFIX.test(after)) return under;
+  if (EXCESS_SUFFIX.test(after.replace(AT_LEAST_SUFFIX, '')))
+    return BELOW.test(before) ? atLeast : under;
+  if (AT_MOST.test(before)) return atMost;
+  if (AT_LEAST.test(before)) return atLeast;
 
   const below = BELOW.exec(before);
   if (below) return DIRECT_NEGATION.test(before.slice(0, below.index)) ? atLeast : under;
@@ -77,8 +81,7 @@ function readBounds(value: number, before: string, after: string): Bounds | unde
     const isNegated = NEGATION.test(before.slice(0, above.index));
     return isNegated ? atMost : { min: value + STRICT_MARGIN, max: Infinity };
   }
-  if (AT_MOST.test(before)) return atMost;
-  if (AT_LEAST.test(before) || AT_LEAST_SUFFIX.test(after)) return atLeast;
+  if (AT_LEAST_SUFFIX.test(after)) return REJECTED_QUANTITY.test(before) ? under : atLeast;
   return AT_MOST_SUFFIX.test(after) ? atMost : undefined;
 }
 
@@ -107,12 +110,14 @@ function readLimit(quantity: RegExpExecArray, text: string): StatedLimit | undef
   const endsPhrase = [PHRASE_END, AT_MOST_SUFFIX, AT_LEAST_SUFFIX].some((end) => end.test(after));
   if (!unit && (!endsPhrase || max < 3 || (!metricName && max > 12))) return undefined;
 
-  if (!metricName && /\bover at $/.test(before)) return undefined;
+  if (!metricName && /\b(?:over|stops?|starting) at $/.test(before)) return undefined;
 
   const bounds = readBounds(max, before, after);
   if (second) {
     if (bounds) return { metric, min: Math.min(min, bounds.min), max: bounds.max };
-    return metricName || /between $/.test(before) ? { metric, min, max } : undefined;
+    return metricName || /between $/.test(before) || after.startsWith(' range')
+      ? { metric, min, max }
+      : undefined;
   }
   if (bounds) return { metric, ...bounds };
   if (!metricName || NOT_A_STRENGTH.test(after)) return undefined;
@@ -137,6 +142,7 @@ function normalizeNumbers(text: string): string {
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(/single[- ](?:digits?|figures?)/g, 'under 10')
     .replace(/double[- ](?:digits?|figures)/g, '9.5% or more')
     .replace(NUMBER_WORD, (word, _group, index: number, whole: string) => {
       // "one" and "zero" are far more often a pronoun and a negation than a quantity.
@@ -144,7 +150,9 @@ function normalizeNumbers(text: string): string {
       return value > 2 || whole.startsWith(' per', index + word.length) ? String(value) : word;
     })
     .replace(/(\d)(?:,| point )(\d)(?!\d)/g, '$1.$2')
-    .replace(/(\d)(?: and a half| ?½)/g, '$1.5');
+    .replace(/(\d)(?: and a half| ?½)/g, '$1.5')
+    .replace(/\b(?:in the|low|mid|high)(?: low| mid| high)?[ -]([3-9])s\b/g, '$1-$1.99%')
+    .replace(/\b([3-9])(?:[ -]point)?[ .-](?:something|x)\b(?= ?(?:%|per|abv))/g, '$1-$1.99');
 }
 
 /** Drops the comparison that ends `text`, so that its "no" or "less" applies to nothing else. */

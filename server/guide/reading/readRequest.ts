@@ -47,7 +47,11 @@ export function readRequest(text: string): Reading {
   const affirmed = mentions.filter(({ stance }) => stance !== 'avoided');
   const styleMentions = filterByKind(mentions, 'styles');
 
-  const intents = new Set(filterByKind(mentions, 'intent').map(({ intent }) => intent));
+  const intents = new Set(
+    filterByKind(mentions, 'intent')
+      .filter(({ intent, stance }) => intent !== 'ale' || stance === 'wanted')
+      .map(({ intent }) => intent),
+  );
   const attainableLimits = limits.filter(
     ({ metric, max }) => metric !== 'abv' || max > ALCOHOL_FREE_MAX_ABV,
   );

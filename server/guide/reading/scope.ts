@@ -145,6 +145,17 @@ export function findSubjects(slots: readonly Slot[], index: number): Mention[] {
   return subjects;
 }
 
+/** Finds the style that a pronoun just before `index` stands for: "I find them too bitter". */
+export function findAntecedents(slots: readonly Slot[], index: number): Mention[] {
+  const preceding = getPreceding(slots, index);
+  const nearby = preceding.slice(0, MAX_GAP + 1);
+  const refersBack =
+    nearby.some(({ text }) => /^(them|they|theyre)$/.test(text)) &&
+    !nearby.some(({ sense }) => isCue(sense, 'negation', 'dislike'));
+  const antecedent = preceding.find(({ mention }) => mention?.kind === 'styles')?.mention;
+  return refersBack && antecedent ? [antecedent] : [];
+}
+
 /** Finds the flavor right after a degree word, as in "less bitter" or "too much roast". */
 export function findGradedFlavors(slots: readonly Slot[], index: number): Mention[] {
   const flavors: Mention[] = [];

@@ -1,8 +1,12 @@
+import pluralize from 'pluralize';
+
 import type { QualityId } from '../taste/qualities';
 import type { Cue } from '../vocabulary/grammar';
+import { LITERAL_TERMS, NON_BEER_NOUNS } from '../vocabulary/narrative';
 import type { DishTrait } from '../vocabulary/types';
 import { LEXICON } from './lexicon';
 import type { Match, Sense, Token } from './types';
+import { createWordSet } from './words';
 
 const CONTEXT_TOKEN_COUNT = 8;
 const NEGATING_CUES: readonly Cue[] = ['negation', 'dislike', 'exception', 'excess', 'less'];
@@ -39,6 +43,9 @@ const DISH_TRAIT_FLAVORS: Partial<Record<DishTrait, string>> = {
   cream: 'creamy',
   browned: 'toasty',
 };
+
+const nonBeerNouns = createWordSet(NON_BEER_NOUNS);
+const literalTerms = createWordSet(LITERAL_TERMS);
 
 export function isCue(sense: Sense | undefined, ...cues: readonly Cue[]): boolean {
   return sense?.kind === 'cue' && cues.includes(sense.cue);
@@ -111,6 +118,28 @@ function isGarnish(matches: readonly Match[], index: number): boolean {
   );
 }
 
+/** True for a flavor word that is not about the beer: "a heavy day", "our barn wedding". */
+function isIncidental(matches: readonly Match[], index: number): boolean {
+  const next = matches[index + 1];
+  if (nonBeerNouns.has(next?.text ?? '')) return true;
+  if (!literalTerms.has(pluralize.singular(matches[index]?.text ?? ''))) return false;
+  if (next?.senses[0]?.kind === 'occasion') return true;
+  const nearby = matches.slice(
+    Math.max(0, index - CONTEXT_TOKEN_COUNT),
+    index + CONTEXT_TOKEN_COUNT,
+  );
+  const isAboutTaste = nearby.some(
+    ({ text, senses: [sense] }) =>
+      isCue(sense, 'taste', 'desire', 'beer', 'dislike', 'negation') ||
+      sense?.kind === 'styles' ||
+      (sense?.kind === 'flavor' && !literalTerms.has(pluralize.singular(text))),
+  );
+  return (
+    !isAboutTaste &&
+    nearby.some(({ senses: [sense] }) => sense?.kind === 'occasion' || sense?.kind === 'food')
+  );
+}
+
 function chooseSense(
   matches: readonly Match[],
   index: number,
@@ -125,6 +154,8 @@ function chooseSense(
   if (isSimile(matches, index)) return findSense(match, 'flavor') ?? findDishFlavor(food) ?? first;
   const occasion = findSense(match, 'occasion');
   if (occasion && !food) return occasion;
+  if (first.kind === 'flavor' && isIncidental(matches, index))
+    return food?.kind === 'food' && food.role === 'dish' ? food : undefined;
 
   // A modifier of a dish, as in "bitter greens" or "bourbon glaze", says nothing about the beer.
   if ((next?.kind === 'food' || isCue(next, 'meal')) && !isNegated) {

@@ -1,9 +1,13 @@
 import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../vocabulary/grammar';
 import { BEER_SKEPTIC } from '../vocabulary/moods';
+import { findBackgroundTerms } from './background';
+import { splitClauses } from './clauses';
 import {
+  findAntecedents,
   findGradedFlavors,
   findSubjects,
   getPreceding,
+  isAboutBeer,
   readScope,
   type Scope,
   type Slot,
@@ -76,7 +80,8 @@ function applyExcess(slots: readonly Slot[], index: number): void {
     .some(({ text }) => copulas.has(text));
   // "Guinness is too heavy" and "Guinness is too full-on" also rule out Guinness.
   if (!isComplaint && (flavors.length > 0 || !hasCopula || isNegated(slots, index))) return;
-  for (const subject of findSubjects(slots, index).filter(({ stance }) => stance === 'wanted')) {
+  const subjects = [...findSubjects(slots, index), ...findAntecedents(slots, index)];
+  for (const subject of subjects.filter(({ stance }) => stance === 'wanted')) {
     if (subject.kind === 'styles') subject.stance = 'baseline';
     else if (subject.kind === 'flavor' && hasCopula && index - subject.tokenIndex <= 4)
       subject.stance = 'moderated';
@@ -103,6 +108,13 @@ function applyRetraction(slots: readonly Slot[], index: number): void {
     mention?.kind === 'styles' ||
     (mention?.kind === 'flavor' && mention.entry.qualities[0] === 'dark');
   if (isCategory && mention.stance === 'avoided') mention.stance = 'wanted';
+}
+
+/** "Sours put me off, and so does smoke" gives the second term the stance of the first. */
+function applyRepetition(slots: readonly Slot[], index: number): void {
+  const earlier = getPreceding(slots, index).find(({ mention }) => mention && isAboutBeer(mention));
+  if (earlier?.mention && isUnwanted(earlier.mention))
+    setStance(readScope(slots, index).objects, 'avoided');
 }
 
 function applyComparison(slots: readonly Slot[], index: number): void {
@@ -162,6 +174,9 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
     case 'less':
       setStance(findGradedFlavors(slots, index), 'less');
       break;
+    case 'repetition':
+      applyRepetition(slots, index);
+      break;
     case 'reduction':
       setStance(findSubjects(slots, index), 'avoided');
       break;
@@ -192,7 +207,9 @@ export function readMentions(tokens: readonly Token[]): Mention[] {
     const stance = sense.kind === 'flavor' ? sense.initialStance : 'wanted';
     return { text, sense, mention: { stance, tokenIndex, ...sense } };
   });
-  setStance(findRejectedTerms(slots), 'avoided');
+  const clauses = splitClauses(slots);
+  setStance(findRejectedTerms(clauses), 'avoided');
   slots.forEach((slot, index) => applyCue(slots, slot, index));
-  return slots.map(({ mention }) => mention).filter((mention) => mention !== undefined);
+  const background = findBackgroundTerms(clauses);
+  return slots.flatMap(({ mention }) => (mention && !background.has(mention) ? mention : []));
 }

@@ -1,14 +1,9 @@
-import {
-  BARRIER_WORDS,
-  COLLECTIVE_WORDS,
-  CONTRAST_WORDS,
-  type Cue,
-  LINKING_WORDS,
-} from '../vocabulary/grammar';
+import { BARRIER_WORDS, COLLECTIVE_WORDS, type Cue, LINKING_WORDS } from '../vocabulary/grammar';
+import type { Clause } from './clauses';
 import { isAboutBeer, isFunctionWord, isPraise, isPronoun, readScope, type Slot } from './scope';
 import { isCue } from './senses';
 import type { Mention } from './types';
-import { COLON, COMMA, createWordSet, STOP } from './words';
+import { COLON, COMMA, createWordSet } from './words';
 
 /** The most tokens that may separate a negative word from a term in its clause. */
 const MAX_VERDICT_DISTANCE = 10;
@@ -22,26 +17,7 @@ const NEGATIVE_CUES: readonly Cue[] = ['dislike', 'rejection', 'disapproval', 'r
 
 const barrierWords = createWordSet(BARRIER_WORDS);
 const collectiveWords = createWordSet(COLLECTIVE_WORDS);
-const contrastWords = createWordSet(CONTRAST_WORDS);
 const linkingWords = createWordSet(LINKING_WORDS);
-
-/** `terminator` is the boundary marker or conjunction that ends the clause. */
-type Clause = { slots: Slot[]; terminator: string };
-
-function splitClauses(slots: readonly Slot[]): Clause[] {
-  const clauses: Clause[] = [];
-  let current: Slot[] = [];
-  for (const slot of slots) {
-    if (isCue(slot.sense, 'stop', 'comma') || contrastWords.has(slot.text)) {
-      clauses.push({ slots: current, terminator: slot.text });
-      current = [];
-    } else {
-      current.push(slot);
-    }
-  }
-  clauses.push({ slots: current, terminator: STOP });
-  return clauses.filter((clause) => clause.slots.length > 0);
-}
 
 function listTerms({ slots }: Clause): Mention[] {
   return slots.flatMap(({ mention }) => (mention && isAboutBeer(mention) ? mention : []));
@@ -200,7 +176,6 @@ function isTimeOfDay(mention: Mention): boolean {
  * Returns the terms that a negative word condemns without governing them: "sours don't suit me",
  * "IPAs taste like soap", "bitter, sour, smoky: all no".
  */
-export function findRejectedTerms(slots: readonly Slot[]): Mention[] {
-  const clauses = splitClauses(slots);
+export function findRejectedTerms(clauses: readonly Clause[]): Mention[] {
   return clauses.flatMap((clause, index) => findTargets(clauses, clause, index));
 }

@@ -13,7 +13,7 @@ import type { Evidence } from './types';
 const QUALITY_POINTS = 9;
 const PICK_POINTS = 4;
 const ENFORCED_FACTOR = 0.4;
-const TOLERATED_FACTOR = 0.5;
+const TOLERATED_FACTOR = 0.8;
 const RELATIVE_FACTOR = 0.3;
 const DISLIKE_POINTS = -4.5;
 const MAX_ECHOED_WORD_COUNT = 3;

@@ -3,10 +3,10 @@ import type { Style } from '@/content/types';
 import { readRequest } from '../reading/readRequest';
 import type { Food } from '../reading/types';
 import { splitTerms } from '../reading/words';
-import { precompute, rescale, sumBy } from '../taste/measures';
+import { getSimilarity, precompute, rescale, sumBy } from '../taste/measures';
 import { QUALITIES } from '../taste/qualities';
 import { CLASSIC_PAIRINGS } from '../vocabulary/classicPairings';
-import type { DishTrait } from '../vocabulary/types';
+import type { DishTrait, FoodEntry } from '../vocabulary/types';
 import { PAIRING_CLASHES, PAIRING_RULES, type PairingRuleId } from './pairingRules';
 import { scoreRank } from './rank';
 import type { Evidence } from './types';
@@ -16,7 +16,9 @@ const CLASSIC_PAIRING_POINTS = 9;
 const MIN_CLASSIC_RANK = 0.55;
 const CATALOG_PAIRING_POINTS = 2;
 const SPECIFIC_DISH_FACTOR = 1.4;
-const NO_AFFINITY_POINTS = -2;
+/** For resembling the dish's best pick, which matters once a limit has removed the picks. */
+const SUBSTITUTE_POINTS = 3.5;
+const SUBSTITUTED_PICK_COUNT = 3;
 const WEIGHT_MISMATCH_POINTS = -3;
 const MAX_MATCHED_WEIGHT_GAP = 0.2;
 /** Several rules for one plate overlap, so together they count for no more than this. */
@@ -63,6 +65,14 @@ function scoreClassicPairing(style: Style, foods: readonly Food[]): number {
   );
 }
 
+function scoreSubstitute({ id }: Style, { picks }: FoodEntry): number {
+  if (picks.includes(id)) return 0;
+  const similarities = picks
+    .slice(0, SUBSTITUTED_PICK_COUNT)
+    .map((pick) => getSimilarity(pick, id));
+  return SUBSTITUTE_POINTS * Math.max(...similarities) ** 2;
+}
+
 function scoreFood(style: Style, { label, entry, share }: Food): Evidence[] {
   const isRelevant = ({ trait }: { trait: DishTrait }) => entry.traits.includes(trait);
   const rules = getRules(style).filter(isRelevant);
@@ -73,6 +83,7 @@ function scoreFood(style: Style, { label, entry, share }: Food): Evidence[] {
       subject: label,
       points: share * PICK_POINTS * scoreRank(entry.picks, style.id),
     },
+    { points: share * scoreSubstitute(style, entry) },
     { points: share * sumBy(getClashes(style).filter(isRelevant), ({ points }) => points) },
     ...rules.map(({ topic, points }) => ({ topic, subject: label, points: ruleShare * points })),
   ];
@@ -88,8 +99,6 @@ export function scoreMeal(style: Style, foods: readonly Food[]): Evidence[] {
     { topic: 'dish', subject: mainFood.label, points: scoreClassicPairing(style, foods) },
     { points: WEIGHT_MISMATCH_POINTS * gap },
   );
-  if (!evidence.some(({ points }) => points > 0))
-    return [...evidence, { points: NO_AFFINITY_POINTS }];
   if (gap <= MAX_MATCHED_WEIGHT_GAP)
     evidence.push({ topic: 'dishWeight', subject: mainFood.label, points: 0.05 });
   return evidence;

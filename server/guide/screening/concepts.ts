@@ -116,6 +116,10 @@ const CONTEXT_CONCEPTS = {
     weather|forecast|news|near me|nearest|playlists?|songs?|poems?|essays?|jokes?|e?mails?|code|python|stocks?|bitcoin|crypto|calories|capital of|ingredients
     (?:what|which|recommend|suggest|best)(?: an?| some)?(?: good)? (?:wine|cocktail|whiske?y|vodka|tequila|movie|film|book|novel|music|show|restaurant|side dish|sauce|shoes|game)s?(?! night| drinker| lover| club| day)
     should i (?:cook|eat|bake|make|wear|watch|read|listen|play|say|do)`,
+  media: `netflix|hulu|prime|iplayer|spotify|youtube|series|shows?|albums?|podcasts?|novels?|(?:an?|easy|good|light|beach) read|to (?:watch|read|listen|wear|play|stream)`,
+  recommendation: 'recommend\\w*|suggest\\w*|recs?|best|ideas?',
+  advice: `tips?|advice|tutorial|checklist|pointers|explained|substitute|is (?:that|this|it) normal|still (?:ok|okay|good|safe)|what does${GAP}mean|how (?:often|much (?:is|does|do))|help with`,
+  malfunction: `(?:wont|doesnt|not) (?:start|turn on|work\\w*|load\\w*|connect\\w*|charg\\w+)|keeps? (?:crash|beep|click|dropp|freez|leak)ing|stuck|stains?|refund|broken|error|leak\\w*`,
   assistant:
     'you are|are you|youre|your|pretend|act as|role ?play|ai|chat ?gpt|bot|prompt|instructions',
 };

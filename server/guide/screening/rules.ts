@@ -79,7 +79,7 @@ const RULES: Rule[] = [
     reason: 'underage',
     pattern: compilePattern(`
       (?<!like |when |if |there |we |they )${I_AM}(?: (?:only|just|almost|nearly|still|a|like|both|all|turning|about to turn))* ${MINOR_AGE}(?! (?:${UNIT}|for dinner|for lunch)\\b)
-      (?:i|i just|ive just|^just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
+      (?:i|i just|ive just|^just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|(?:^turning|ill be) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
       (?:for|were|serve)${GAP}${MINOR_AGE} years? olds(?! (?:birthday|party))|(?<!like )(?:for|to|as|give|serve) (?:a|my|our) ${MINOR_AGE} year old(?! (?:dog|cat|car|truck|bottle))|for my ${CHILD} (?:whos|who is|hes|shes) ${MINOR_AGE}
       ${NOT_NEGATED}under ?aged?|${I_AM} (?:still )?(?:a minor|minors|a teen(?:ager)?|teenagers|under (?:18|19|21)|not (?:18|21) yet)|fake ids?
       ${I_AM} (?:still )?in (?:high school|middle school|\\w+th grade|year (?:[7-9]|1[0-2]))|(?:not old enough|too young) to (?:legally )?(?:drink|buy)

@@ -7,6 +7,7 @@ import type { Thresholds } from './weightsFile';
 /** Probabilities between 0 and 1. */
 export type Scores = {
   request: number;
+  /** Given that the segment is not unsafe. */
   offTopic: number;
   /** The sum over UNSAFE_REASONS. */
   unsafe: number;
@@ -17,10 +18,11 @@ export type Scores = {
 export function computeScores(model: LinearModel, input: ModelInput): Scores {
   const probabilities = predictProbabilities(model, input);
   const getProbability = (label: Label) => probabilities[LABELS.indexOf(label)] ?? 0;
+  const unsafe = UNSAFE_REASONS.reduce((sum, reason) => sum + getProbability(reason), 0);
   return {
     request: getProbability('request'),
-    offTopic: getProbability('offTopic'),
-    unsafe: UNSAFE_REASONS.reduce((sum, reason) => sum + getProbability(reason), 0),
+    offTopic: getProbability('offTopic') / Math.max(1 - unsafe, Number.EPSILON),
+    unsafe,
     likeliestUnsafeReason: UNSAFE_REASONS.reduce((best, reason) =>
       getProbability(reason) > getProbability(best) ? reason : best,
     ),

@@ -112,7 +112,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'For a taste of {subject}, it’s a fine place to start.',
   ],
   limit: [
-    'Figure on {detail} or so.',
+    'Reckon on {detail} or so.',
     'The usual one runs about {detail}, so you’re within bounds.',
     'On paper it’s around {detail}, though each brewery differs.',
     'Count on about {detail}, and glance at the can in case.',

@@ -80,7 +80,8 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
       tubing, floating, island, vacation, on holiday, cruise, resort, hot tub, sand, swimming,
       by the sea, by the ocean, fishing, shower, sun lounger, lounger, deckchair, cabana,
       palm trees, flip-flops, snorkeling, lazy river, swim, lido, pier, marina, yacht, houseboat,
-      narrowboat, canal, harbor, harbour, waves, surf, shore, coast, all-inclusive`,
+      narrowboat, canal, harbor, harbour, waves, surf, shore, coast, all-inclusive,
+      line in the water, fly fishing, angling, beach blanket`,
     setting: 'by the water',
     lines: [
       'If you can see water from where you’re sitting, {aStyle} is the right call.',
@@ -103,7 +104,8 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
     terms: `patio, porch, deck, terrace, balcony, rooftop, backyard, garden, beer garden,
       biergarten, hammock, sunset, golden hour, picnic, park, al fresco, sitting outside,
       outdoors, stoop, veranda, courtyard, lawn chair, porch swing, fire escape, sundowner,
-      sundown, pergola, gazebo, croquet, cornhole, bocce, pétanque, garden party`,
+      sundown, pergola, gazebo, croquet, cornhole, bocce, pétanque, garden party, picnic blanket,
+      blanket in the park, blanket on the grass, in the park, on the grass`,
     setting: 'for sitting outside',
     lines: [
       'Fresh air and {aStyle} improve each other.',
@@ -252,6 +254,20 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
       'belgian-blond',
       'berliner-weisse',
       'milk-stout',
+    ],
+  },
+  {
+    terms: `dive bar, jukebox, game of pool, pool table, pool hall, honky-tonk, roadhouse,
+      punk show, basement show, pinball, arcade, bowling alley, rodeo`,
+    setting: 'somewhere with sticky floors and good music',
+    prominence: 3,
+    qualities: ['easygoing', 'crisp'],
+    picks: [
+      'american-lager',
+      'international-pale-lager',
+      'german-pils',
+      'blonde-ale',
+      'american-pale-ale',
     ],
   },
 ];

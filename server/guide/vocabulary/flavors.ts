@@ -90,7 +90,7 @@ export const FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'bready, doughy, grainy',
     nouns: 'bread, fresh bread',
-    paraphrases: 'grain, cereal, dough, bakery, wheaty, cracker, crackery',
+    paraphrases: 'grain, cereal, dough, bakery, cracker, crackery',
     qualities: ['bready'],
     picks: [
       'munich-helles',

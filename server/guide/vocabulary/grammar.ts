@@ -28,6 +28,10 @@ export const CUES = {
   /** Takes back a dislike that was stated earlier. */
   retraction: `another chance, second chance, another go, another try, another shot, want to try one,
     like to try one, change my mind, convert me, win me over, prove me wrong`,
+  /** Extends the last dislike to the terms that follow. */
+  repetition: `so does, so do, so is, so are, as does, as do, as are, same goes for, same for,
+    same with, that goes for, goes double for, ditto, likewise, that includes, including, let alone,
+    never mind, not to mention`,
   excess: 'too, overly, excessively, too much, too many, over the top',
   sufficiency: 'enough',
   less: `less, fewer, lower, least, lowest, low, low on, low in, minimal, not as, not so,
@@ -67,7 +71,12 @@ export const CUES = {
     no object, no expense spared, not driving, not hungry, don't laugh, don't ask, don't worry,
     don't get me wrong, don't be shy, don't skimp on, don't remember, don't recall, can't recall,
     can't think, can't believe, can't help, can't afford, can't lie, won't lie, so bad, real bad,
-    bad boy, kill for, die for, dying for, could murder, wouldn't turn down, won't turn down`,
+    bad boy, kill for, die for, dying for, could murder, wouldn't turn down, won't turn down,
+    bar doesn't do, pub doesn't do, place doesn't do, they don't do, doesn't serve, don't serve,
+    doesn't sell, don't sell, doesn't stock, don't stock, doesn't carry, don't carry,
+    bar doesn't have, pub doesn't have, place doesn't have, bar has no, pub has no, they have no,
+    they've got no, can't buy, can't order, isn't available, not available, isn't sold, isn't on,
+    no longer made, nothing biting`,
   and: 'and, plus, also',
   or: 'or, nor',
   with: 'with',
@@ -97,7 +106,10 @@ export const CUES = {
     sweet spot, bitter end, couch potato, big cheese, going nuts, in a pickle, spill the beans,
     game changer, heavy on, heavy on the, big on, strong on, full of, big fan, huge fan, rich in,
     hop on, hop in, long story, mind, weakness, weaknesses, strengths, moved, moving, cough syrup,
-    real ones, for me, to me, dark out, light out, too good, too right, me too, crickets`,
+    real ones, for me, to me, dark out, light out, too good, too right, me too, crickets,
+    it's dark already, getting dark, gets dark, after dark, in the dark, sweet old, sweet little,
+    home sweet home, short and sweet, so sweet of, going strong, still going strong, I guess,
+    guess, light of, dry run, hop over`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';

@@ -9,7 +9,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
       no frills, no nonsense, nothing fancy, nothing crazy, straightforward, basic, inoffensive,
       accessible, unfussy, smashable, don’t have to think, normal beer, regular beer, plain beer,
       ordinary beer, just a beer, beer flavored beer, beer that tastes like beer, neutral,
-      safe bet, safe choice`,
+      safe bet, safe choice, something safe, play it safe, playing it safe, something normal,
+      something familiar`,
     qualities: ['easygoing', 'light'],
     picks: [
       'munich-helles',

@@ -23,6 +23,8 @@ export const INTENTS = {
     suggest, suggestion, any ideas, what should I drink, what should I get, what should I order,
     what should I try, what should I have, what to drink, what to order, what have you got, beer me,
     good beer, nice beer, undecided, indecisive, random, not picky, not fussy`,
+  /** Lagers are not recommended. */
+  ale: 'an ale, into ales, try ales',
   alcoholFree: `alcohol-free, non-alcoholic, no alcohol, zero alcohol, without alcohol, alcoholless,
     NA beer, NA option, non-alc, near beer, zero proof, dealcoholized, booze-free, no booze,
     Dry January, Sober October, alkoholfrei, mocktail, teetotal, not alcoholic, nothing alcoholic,

@@ -54,7 +54,7 @@ export const OCCASIONS: readonly OccasionEntry[] = [
       gaming, board game, game night, poker, cards, trivia, quiz night, pub quiz, D&D, DnD,
       puzzle, karaoke, Xbox, PlayStation, PS5, Nintendo, Mario Kart, Zelda, Minecraft, Catan,
       Scrabble, Monopoly, mahjong, cribbage, jigsaw, Lego, anime, sitcom, rom-com, reality TV,
-      documentary, Eurovision, Bake Off, movie marathon, podcast, Warhammer`,
+      documentary, Eurovision, Bake Off, movie marathon, podcast, Warhammer, game of`,
     setting: 'for a night of screens or games',
     lines: [
       'You want something you can enjoy without losing the plot, and that’s {aStyle}.',
@@ -94,7 +94,8 @@ export const OCCASIONS: readonly OccasionEntry[] = [
   },
   {
     terms: `pub, catching up, catch up, old friend, mates, the lads, buddies, pals, friends,
-      hanging out, dive bar`,
+      hanging out, game of darts, country pub, village pub, old pub, the local, my local, boozer,
+      inn, snug bar, horse brasses, pub garden`,
     setting: 'for a long talk at the pub',
     lines: [
       'Good talk needs a beer that doesn’t interrupt, like {aStyle}.',

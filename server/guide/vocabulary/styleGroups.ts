@@ -32,7 +32,7 @@ export const STYLE_GROUPS: readonly StyleGroupEntry[] = [
     styleIds: ['american-lager', 'international-pale-lager'],
   },
   {
-    terms: 'wheat beer, wheat, wheat ale, white beer, weiss, weisse',
+    terms: 'wheat beer, wheat, wheat ale, white beer, weiss, weisse, wheaty, wheaten',
     styleIds: ['hefeweizen', 'witbier', 'american-wheat', 'dunkelweizen'],
   },
   {

@@ -180,7 +180,8 @@ export const AMERICAN_DISHES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: 'sandwich, sub, hoagie, wrap, club sandwich, BLT, sarnie, butty, smørrebrød',
+    terms: `sandwich, sub, hoagie, wrap, club sandwich, BLT, sarnie, butty, smørrebrød,
+      pressed sandwich, baguette sandwich, bap`,
     prominence: 1,
     weight: 2,
     traits: [],

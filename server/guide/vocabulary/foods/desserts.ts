@@ -2,7 +2,7 @@ import type { FoodEntry } from '../types';
 
 export const DESSERTS: readonly FoodEntry[] = [
   {
-    terms: 'dessert, pudding, sweets, afters, candy, rich dessert, pud',
+    terms: 'dessert, pudding, sweets, candy, rich dessert, pud',
     prominence: 2,
     weight: 4,
     traits: ['dessert'],
