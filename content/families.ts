@@ -11,7 +11,7 @@ export const FAMILY_IDS = [
 
 export type FamilyId = (typeof FAMILY_IDS)[number];
 
-export type Family = {
+type Family = {
   id: FamilyId;
   name: string;
   colorHex: string;

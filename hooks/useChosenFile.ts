@@ -15,7 +15,7 @@ import { useStores } from './useStores';
 
 export type TransferMode = 'import' | 'restore';
 
-export type ChosenFile = {
+type ChosenFile = {
   name: string;
   /** The row that the user pressed. Once the file is parsed, its contents decide the mode. */
   requestedMode: TransferMode;

@@ -7,7 +7,7 @@ import { sortStyleMatches } from '@/data/styleSort';
 
 import { useBookmarksStore, useJournalStore, useStyleListStore } from './useStores';
 
-export function useFilterContext(): FilterContext {
+function useFilterContext(): FilterContext {
   const bookmarkedStyleIds = useBookmarksStore(
     useShallow((state) => new Set(state.bookmarks.map(({ styleId }) => styleId))),
   );

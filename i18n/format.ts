@@ -40,7 +40,7 @@ export function formatRelativeMonth(date: LocalDate, today: LocalDate): string {
   return formatDate(date, ageInMonths < 12 ? 'month' : 'monthYear');
 }
 
-export function formatRange({ min, max }: NumberRange): string {
+function formatRange({ min, max }: NumberRange): string {
   return min === max ? String(min) : `${min}–${max}`;
 }
 

@@ -1,4 +1,4 @@
-export type JsonResponse = { status: number; body: unknown };
+type JsonResponse = { status: number; body: unknown };
 
 type PostJsonOptions = {
   /** May end in a slash and may have a path prefix. */

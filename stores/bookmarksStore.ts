@@ -10,7 +10,7 @@ import type { Clock } from '@/services/types';
 
 import { getFailedLoadState, type Loadable, LOADED, LOADING } from './loadStatus';
 
-export type BookmarksState = Loadable & {
+type BookmarksState = Loadable & {
   /** In catalog order. */
   bookmarks: Bookmark[];
   toggleBookmark(styleId: StyleId): Promise<void>;

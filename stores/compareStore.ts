@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { StyleId } from '@/content/styleIds';
 import { toggleValue } from '@/data/lists';
 
-export const MAX_COMPARED_STYLES = 3;
+const MAX_COMPARED_STYLES = 3;
 
 type CompareState = {
   styleIds: readonly StyleId[];

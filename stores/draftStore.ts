@@ -12,11 +12,11 @@ import { getFailedLoadState, type Loadable, LOADED, LOADING } from './loadStatus
 
 export const NEW_DRAFT_KEY_PREFIX = 'new:';
 
-export type Draft = { entryId: string; fields: EntryFields };
+type Draft = { entryId: string; fields: EntryFields };
 
 type Drafts = Record<string, Draft>;
 
-export type DraftState = Loadable & {
+type DraftState = Loadable & {
   /** Keyed by `entryId`, after `NEW_DRAFT_KEY_PREFIX` if the entry does not exist yet. */
   drafts: Drafts;
   /** Applies at once. If the write rejects, the draft stays in memory and the next write has it. */

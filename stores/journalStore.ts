@@ -29,7 +29,7 @@ import type { Deletion, JournalState, MergeOptions, MergeResult, SaveResult } fr
 import { getFailedLoadState, LOADED, LOADING } from './loadStatus';
 import type { SettingsStore } from './settingsStore';
 
-export type { Deletion, JournalState, MergeResult };
+export type { Deletion, JournalState };
 
 export type JournalStore = StoreApi<JournalState>;
 

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/palette';
 import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
@@ -30,12 +30,19 @@ export function Text({
       aria-level={headingLevel}
       maxFontSizeMultiplier={2}
       style={[
+        styles.text,
         TEXT_STYLES[variant],
         { color: familyId ? getFamilyColor(familyId) : colors[color] },
-        centered && { textAlign: 'center' },
+        centered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a word that is wider than its row break in a browser, as it does on phones.
+  text: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -10,6 +10,7 @@ export const styles = {
     closest: 'Closest to {{text}}',
     example: 'The style of {{text}}',
     aroma: 'Aroma of {{text}}',
+    pairing: 'Pairs with: {{text}}',
   },
   sort: {
     title: 'Sort by',

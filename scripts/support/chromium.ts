@@ -6,12 +6,11 @@ import { chromium, type Browser, type LaunchOptions, type Page } from '@playwrig
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
-        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-      );
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : (process.env.PATH ?? '')
+        .split(path.delimiter)
+        .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium not found: add it to PATH or set CHROMIUM_PATH.');
   return executablePath;

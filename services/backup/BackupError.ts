@@ -1,4 +1,4 @@
-export type BackupErrorCode = 'not_a_backup' | 'damaged' | 'newer_version' | 'too_many_entries';
+type BackupErrorCode = 'not_a_backup' | 'damaged' | 'newer_version' | 'too_many_entries';
 
 export class BackupError extends Error {
   readonly code: BackupErrorCode;

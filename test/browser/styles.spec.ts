@@ -57,7 +57,7 @@ test('the query, filters and scroll position survive opening a style', async ({ 
   await openApp(page);
   await page.getByTestId('style-search').fill('german');
   await selectStyleFilter(page, 'Family', 'Lager');
-  await page.getByTestId('style-list').evaluate((list) => list.scroll({ y: 300, animated: false }));
+  await page.getByTestId('style-list').evaluate((list) => (list.scrollTop = 200));
   const card = page.getByTestId(`style-card-${(await getRenderedStyleIds(page))[4]}`);
   await card.hover();
   const expectedBox = await card.boundingBox();

@@ -13,6 +13,12 @@ export const test = base.extend<{ expectedConsoleError: RegExp | null; consoleCh
       const messages: string[] = [];
       context.on('weberror', (error) => messages.push(error.error().message));
       context.on('console', (message) => {
+        // Chromium itself refetches the favicon on navigation, and logs the failure when offline.
+        if (
+          message.text().includes('DISCONNECTED') &&
+          message.location().url.endsWith('favicon.ico')
+        )
+          return;
         if (['error', 'warning'].includes(message.type()))
           messages.push(`${message.text()} (${message.location().url})`);
       });
