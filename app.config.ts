@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const BRAND_COLOR = '#16423C';
+const DARK_ACCENT_COLOR = '#8FD0BE';
 const APPLICATION_ID = 'app.hopstamp';
 
 /** Every type is stored with the install id, which Apple counts as linked to the user. */
@@ -79,6 +80,9 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
+    // The interface is in English, and Android would mirror it for a right-to-left system language.
+    ['expo-localization', { supportsRTL: false }],
+    ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: DARK_ACCENT_COLOR }],
     './plugins/withAsyncStorageSize',
   ],
 };

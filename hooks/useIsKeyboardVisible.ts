@@ -1,20 +1,29 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, type KeyboardEvent } from 'react-native';
 
-// Android emits only the "did" events.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
-
-export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+/** Returns null while the keyboard is hidden. On Android the height excludes the navigation bar. */
+export function useKeyboardHeight(): number | null {
+  // A keyboard that stays open from the previous screen emits no event on Android.
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? null) : null,
+  );
 
   useEffect(() => {
+    const handleShow = (event: KeyboardEvent) => setHeight(event.endCoordinates.height);
+    const handleHide = () => setHeight(null);
+    // Android emits only the "did" events.
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+      Keyboard.addListener('keyboardWillShow', handleShow),
+      Keyboard.addListener('keyboardDidShow', handleShow),
+      Keyboard.addListener('keyboardWillHide', handleHide),
+      Keyboard.addListener('keyboardDidHide', handleHide),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return isVisible;
+  return height;
+}
+
+export function useIsKeyboardVisible(): boolean {
+  return useKeyboardHeight() !== null;
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { PALETTES } from '@/constants/palette';
 import { StoresContext } from '@/hooks/useStores';
 import { ColorSchemeContext } from '@/hooks/useTheme';
+import { deleteSharedFiles } from '@/services/files/shareTextFile';
 import type { Services } from '@/services/types';
 import { createStores } from '@/stores/createStores';
 
@@ -24,6 +25,8 @@ export function AppProviders({ services, children }: { services: Services; child
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].page);
   }, [scheme]);
+
+  useEffect(deleteSharedFiles, []);
 
   return (
     <StoresContext value={stores}>

@@ -1,32 +1,29 @@
-import { useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  type ViewProps,
-} from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Fills its parent, which must reach the bottom of the window, and keeps content above the keyboard. */
+import { useKeyboardHeight } from '@/hooks/useIsKeyboardVisible';
+
+/**
+ * Fills its parent, which must reach the bottom of the window, and keeps content above the keyboard.
+ * React Native's KeyboardAvoidingView misses a keyboard that is open when it mounts, and ignores the
+ * top offset of an iOS modal sheet.
+ */
 export function KeyboardAvoidingContainer({ style, ...viewProps }: ViewProps) {
-  const { height: windowHeight } = useWindowDimensions();
-  const [topOffset, setTopOffset] = useState(0);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  // Android draws edge to edge, so the window is not resized and extends under the navigation bar.
+  const navigationBarHeight = Platform.OS === 'android' ? insets.bottom : 0;
+  const paddingBottom = keyboardHeight === null ? 0 : keyboardHeight + navigationBarHeight;
 
-  return (
-    <KeyboardAvoidingView
-      // Android draws edge to edge and does not resize the window, so it needs padding as iOS does.
-      behavior="padding"
-      // An iOS modal sheet starts below the top of the window, which KeyboardAvoidingView ignores.
-      keyboardVerticalOffset={topOffset}
-      onLayout={
-        Platform.OS === 'ios'
-          ? (event) => setTopOffset(windowHeight - event.nativeEvent.layout.height)
-          : undefined
-      }
-      style={[styles.container, style]}
-      {...viewProps}
-    />
-  );
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardWillShow', (event) =>
+      Keyboard.scheduleLayoutAnimation(event),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <View style={[styles.container, style, { paddingBottom }]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({ container: { flex: 1 } });

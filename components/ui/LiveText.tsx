@@ -8,8 +8,8 @@ type LiveTextProps = Omit<TextProps, 'children'> & { children: string; isError?:
 /** Text that screen readers announce when it appears or changes. */
 export function LiveText({ children, isError, ...textProps }: LiveTextProps) {
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios')
+    // iOS has no live regions, and React Native's Text does not pass `aria-live` to Android.
+    if (Platform.OS !== 'web')
       AccessibilityInfo.announceForAccessibilityWithOptions(children, { queue: true });
   }, [children]);
 

@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,7 +14,13 @@ export type SliderProps = {
 
 export function Slider({ label, scale, value, valueText, onChange }: SliderProps) {
   const { colors } = useTheme();
-  return (
+
+  function stepValue(actionName: string) {
+    const nextValue = value + (actionName === 'increment' ? scale.step : -scale.step);
+    if (nextValue >= scale.min && nextValue <= scale.max) onChange(nextValue);
+  }
+
+  const slider = (
     <NativeSlider
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
@@ -30,6 +36,25 @@ export function Slider({ label, scale, value, valueText, onChange }: SliderProps
       style={styles.slider}
     />
   );
+  if (Platform.OS === 'android') return slider;
+
+  // On iOS the library's view hides its UISlider from VoiceOver and drops `onAccessibilityAction`.
+  // This view takes its label from the slider.
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={(event) => stepValue(event.nativeEvent.actionName)}
+      style={styles.container}
+    >
+      {slider}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row' },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+});

@@ -14,6 +14,7 @@ const STAR_CELL_WIDTH = 52;
 const HALF_STAR_FRACTION = 0.42;
 /** Movement beyond this distance is a scrub when horizontal and a scroll when vertical. */
 const TOUCH_SLOP = 8;
+const IS_ANDROID = Platform.OS === 'android';
 
 const STEPS_BY_INPUT: Record<string, number> = {
   increment: 1,
@@ -78,39 +79,50 @@ export function StarInput({ rating, onChange, testID }: StarInputProps) {
   }
 
   return (
+    // Android's scroll view intercepts a touch that drifts vertically, unless `onResponderGrant`
+    // returned true. This view takes over only a scrub, so a scroll can still start on the stars.
     <View
-      accessible
-      tabIndex={0}
-      accessibilityRole="adjustable"
-      aria-label={t('common.rating.label')}
-      aria-valuetext={formatRating(rating)}
-      // ARIA requires a numeric value, but on phones it must be an integer.
-      {...(Platform.OS === 'web' && {
-        'aria-valuemin': 0,
-        'aria-valuemax': MAX_RATING,
-        'aria-valuenow': rating ?? 0,
-      })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={(event) => stepRating(event.nativeEvent.actionName)}
-      onKeyDown={(event) => {
-        if (!(event.key in STEPS_BY_INPUT)) return;
-        event.preventDefault();
-        stepRating(event.key);
-      }}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => gestureRef.current.kind !== 'scrub'}
-      onResponderGrant={handleTouchStart}
+      onMoveShouldSetResponder={() => IS_ANDROID && gestureRef.current.kind === 'scrub'}
+      onResponderGrant={() => true}
       onResponderMove={handleTouchMove}
-      onResponderRelease={handleTouchEnd}
-      testID={testID}
-      style={styles.control}
+      onResponderTerminationRequest={() => false}
+      style={styles.container}
     >
-      <Stars rating={rating ?? 0} size={48} cellWidth={STAR_CELL_WIDTH} />
+      <View
+        accessible
+        tabIndex={0}
+        accessibilityRole="adjustable"
+        aria-label={t('common.rating.label')}
+        aria-valuetext={formatRating(rating)}
+        // ARIA requires a numeric value, but on phones it must be an integer.
+        {...(Platform.OS === 'web' && {
+          'aria-valuemin': 0,
+          'aria-valuemax': MAX_RATING,
+          'aria-valuenow': rating ?? 0,
+        })}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={(event) => stepRating(event.nativeEvent.actionName)}
+        onKeyDown={(event) => {
+          if (!(event.key in STEPS_BY_INPUT)) return;
+          event.preventDefault();
+          stepRating(event.key);
+        }}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => IS_ANDROID || gestureRef.current.kind !== 'scrub'}
+        onResponderGrant={handleTouchStart}
+        onResponderMove={handleTouchMove}
+        onResponderRelease={handleTouchEnd}
+        testID={testID}
+        style={styles.control}
+      >
+        <Stars rating={rating ?? 0} size={48} cellWidth={STAR_CELL_WIDTH} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: 'center' },
   // "box-only" makes this view the touch target, so `locationX` is relative to it.
-  control: { alignSelf: 'center', pointerEvents: 'box-only', cursor: 'pointer' },
+  control: { pointerEvents: 'box-only', cursor: 'pointer' },
 });

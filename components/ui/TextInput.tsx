@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -21,6 +22,8 @@ export function TextInput({ style, onFocus, onBlur, ...inputProps }: TextInputPr
     <NativeTextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.action}
+      // iOS takes the cursor color from this prop. Android would draw an opaque highlight with it.
+      selectionColor={Platform.OS === 'ios' ? colors.action : undefined}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       autoComplete="off"

@@ -1,5 +1,8 @@
 import { FILE_TYPES, type TextFile } from './textFile';
 
+/** A download leaves no copy in the app's storage. */
+export function deleteSharedFiles(): void {}
+
 /** Downloads the file, since expo-sharing cannot share a local file in a browser. */
 export async function shareTextFile({ baseName, extension, text }: TextFile): Promise<void> {
   const link = document.createElement('a');

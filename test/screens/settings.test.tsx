@@ -54,7 +54,7 @@ describe('export', () => {
   ])('%s shares %s', async (testID, fileName, mimeType) => {
     await renderSettings({ entries: [entry] });
     await pressTestId(testID);
-    const uri = `file:///app/cache/${fileName}`;
+    const uri = `file:///app/cache/exports/${fileName}`;
     expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType }));
     expect(fileContents.get(uri)).toContain(entry.id);
   });
