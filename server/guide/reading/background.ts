@@ -7,7 +7,7 @@ import {
 import type { TermList } from '../vocabulary/types';
 import type { Clause } from './clauses';
 import { isAboutBeer } from './scope';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import type { Mention } from './types';
 import { splitPhrase, splitTerms } from './words';
 

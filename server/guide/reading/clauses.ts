@@ -1,6 +1,6 @@
 import { CONTRAST_WORDS } from '../vocabulary/grammar';
 import type { Slot } from './scope';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import { createWordSet, STOP } from './words';
 
 const contrastWords = createWordSet(CONTRAST_WORDS);

@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 
 import { sumBy } from '../taste/measures';
 import type { Prominence } from '../vocabulary/types';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import type { Food, Mention, Token } from './types';
 
 export const PROMINENCE_WEIGHTS: Record<Prominence, number> = { 1: 0.2, 2: 0.5, 3: 1 };

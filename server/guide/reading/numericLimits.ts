@@ -49,6 +49,10 @@ const DIRECT_NEGATION =
   /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont|cant|mustnt|shouldnt|not|never) (?:want|go|be|drop|dip|drink|do|bother with|give me))(?: anything| to go| beers?)? $/;
 const REJECTED_QUANTITY =
   /\b(?:no|not|nothing|none of|without|avoid|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being|anything|in|at|thats))* $/;
+const GENERIC_SUBJECT =
+  /(?:^|[.,!?;] |\b(?:but|and|because|as) )(?:anything|everything|beers?|stuff|much)(?: much| thats)? $/;
+const APPROVAL =
+  /^(?! (?:\w+ )?(?:not|isnt|no)\b)(?: \w+){0,2} (?:fine|good|great|ok|okay|perfect|ideal|welcome|works|do|goes|suits|happy|fair game|have|got|recommend|tap|list)\b/;
 const METRIC_NAME = /\b(?:abv|alcohol|strength|ibus?|bitterness|srm)\b/g;
 const PHRASE_END =
   /^(?: ?$| ?[,.!?;)]| (?:please|pls|plz|and|but|with|for|that|if|tho|though|tonight|today|thanks|thx|not?|nothing|nor|so|i|im|ive|as|because|cos|cuz|since|ideally|preferably|something|anything|this|ok|okay|is|would|on me|range|mark)\b)/;
@@ -78,7 +82,13 @@ function readBounds(value: number, before: string, after: string): Bounds | unde
   if (below) return DIRECT_NEGATION.test(before.slice(0, below.index)) ? atLeast : under;
   const above = ABOVE.exec(before);
   if (above) {
-    const isNegated = NEGATION.test(before.slice(0, above.index));
+    const subject = before.slice(0, above.index);
+    // Whatever "anything over 6%" is said to do, it is a complaint unless it is plainly approved.
+    const isComplaint =
+      GENERIC_SUBJECT.test(subject) &&
+      !PHRASE_END.test(after.replace(/^ (?:is|would)\b/, '')) &&
+      !APPROVAL.test(after);
+    const isNegated = isComplaint || NEGATION.test(subject);
     return isNegated ? atMost : { min: value + STRICT_MARGIN, max: Infinity };
   }
   if (AT_LEAST_SUFFIX.test(after)) return REJECTED_QUANTITY.test(before) ? under : atLeast;

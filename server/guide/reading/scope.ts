@@ -1,5 +1,5 @@
 import { FILLER_WORDS, LINKING_WORDS, PRONOUNS } from '../vocabulary/grammar';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import type { Mention, Token } from './types';
 import { createWordSet } from './words';
 

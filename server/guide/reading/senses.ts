@@ -1,12 +1,10 @@
-import pluralize from 'pluralize';
-
 import type { QualityId } from '../taste/qualities';
 import type { Cue } from '../vocabulary/grammar';
-import { LITERAL_TERMS, NON_BEER_NOUNS } from '../vocabulary/narrative';
 import type { DishTrait } from '../vocabulary/types';
+import { isCue } from './cues';
+import { isIncidental } from './incidentalWords';
 import { LEXICON } from './lexicon';
 import type { Match, Sense, Token } from './types';
-import { createWordSet } from './words';
 
 const CONTEXT_TOKEN_COUNT = 8;
 const NEGATING_CUES: readonly Cue[] = ['negation', 'dislike', 'exception', 'excess', 'less'];
@@ -43,13 +41,6 @@ const DISH_TRAIT_FLAVORS: Partial<Record<DishTrait, string>> = {
   cream: 'creamy',
   browned: 'toasty',
 };
-
-const nonBeerNouns = createWordSet(NON_BEER_NOUNS);
-const literalTerms = createWordSet(LITERAL_TERMS);
-
-export function isCue(sense: Sense | undefined, ...cues: readonly Cue[]): boolean {
-  return sense?.kind === 'cue' && cues.includes(sense.cue);
-}
 
 function findSense(match: Match | undefined, kind: Sense['kind']): Sense | undefined {
   return match?.senses.find((sense) => sense.kind === kind);
@@ -115,28 +106,6 @@ function isGarnish(matches: readonly Match[], index: number): boolean {
     dish !== undefined &&
     isOnlyFood(dish) &&
     ['with', 'on', 'in'].includes(matches[index - 1]?.text ?? '')
-  );
-}
-
-/** True for a flavor word that is not about the beer: "a heavy day", "our barn wedding". */
-function isIncidental(matches: readonly Match[], index: number): boolean {
-  const next = matches[index + 1];
-  if (nonBeerNouns.has(next?.text ?? '')) return true;
-  if (!literalTerms.has(pluralize.singular(matches[index]?.text ?? ''))) return false;
-  if (next?.senses[0]?.kind === 'occasion') return true;
-  const nearby = matches.slice(
-    Math.max(0, index - CONTEXT_TOKEN_COUNT),
-    index + CONTEXT_TOKEN_COUNT,
-  );
-  const isAboutTaste = nearby.some(
-    ({ text, senses: [sense] }) =>
-      isCue(sense, 'taste', 'desire', 'beer', 'dislike', 'negation') ||
-      sense?.kind === 'styles' ||
-      (sense?.kind === 'flavor' && !literalTerms.has(pluralize.singular(text))),
-  );
-  return (
-    !isAboutTaste &&
-    nearby.some(({ senses: [sense] }) => sense?.kind === 'occasion' || sense?.kind === 'food')
   );
 }
 

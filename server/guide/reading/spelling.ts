@@ -4,11 +4,14 @@ import stem from 'wink-porter2-stemmer';
 import { COMMON_PROPER_NOUNS } from '../vocabulary/beers';
 import { INFORMAL_WORDS } from '../vocabulary/grammar';
 import { isEnglishWord } from './dictionary';
+import { isLiteralTerm } from './incidentalWords';
 import { LEXICON } from './lexicon';
 import { createWordSet } from './words';
 
 const MIN_TYPO_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
+/** The dictionary lists these as words. */
+const KEYBOARD_MASH = /^(?:qwerty|azerty|(.)\1{2,})$/;
 
 const knownWords = new Set([...LEXICON.keys()].flatMap((phrase) => phrase.split(' ')));
 
@@ -27,7 +30,11 @@ for (const word of knownWords) {
 
   const kind = LEXICON.get(word)?.[0]?.kind;
   if (kind && !wordsBySound.has(getSoundKey(word))) wordsBySound.set(getSoundKey(word), word);
-  if ((kind === 'flavor' || kind === 'occasion') && !wordsByStem.has(stem(word))) {
+  if (
+    (kind === 'flavor' || kind === 'occasion') &&
+    !isLiteralTerm(word) &&
+    !wordsByStem.has(stem(word))
+  ) {
     wordsByStem.set(stem(word), word);
   }
 }
@@ -70,6 +77,7 @@ function findNearestWord(typo: string): string | undefined {
 }
 
 export function isRecognizedWord(word: string): boolean {
+  if (KEYBOARD_MASH.test(word)) return false;
   return knownWords.has(word) || otherRealWords.has(word) || isEnglishWord(word);
 }
 

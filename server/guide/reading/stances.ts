@@ -1,3 +1,6 @@
+import { getStyle } from '@/data/catalog';
+
+import { hasQuality } from '../taste/qualities';
 import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../vocabulary/grammar';
 import { BEER_SKEPTIC } from '../vocabulary/moods';
 import { findBackgroundTerms } from './background';
@@ -12,7 +15,7 @@ import {
   type Scope,
   type Slot,
 } from './scope';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import type { Mention, Stance, Token } from './types';
 import { findRejectedTerms } from './verdicts';
 import { createWordSet } from './words';
@@ -192,6 +195,24 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
   }
 }
 
+/** "Duvel but sessionable" asks for something weaker than Duvel, not for the weakest beer. */
+function relateToNamedBeer(slots: readonly Slot[]): void {
+  const mentions = slots.flatMap(({ mention }) => (mention?.stance === 'wanted' ? mention : []));
+  const namesStrongBeer = mentions.some(
+    (mention) =>
+      mention.kind === 'styles' &&
+      mention.role === 'beer' &&
+      mention.styleIds.every((id) => hasQuality(getStyle(id), 'strong')),
+  );
+  if (!namesStrongBeer) return;
+  setStance(
+    mentions.filter(
+      (mention) => mention.kind === 'flavor' && mention.entry.qualities[0] === 'lowAlcohol',
+    ),
+    'more',
+  );
+}
+
 export function isDesired({ stance }: { stance: Stance }): boolean {
   return stance === 'wanted' || stance === 'optional' || stance === 'more';
 }
@@ -210,6 +231,7 @@ export function readMentions(tokens: readonly Token[]): Mention[] {
   const clauses = splitClauses(slots);
   setStance(findRejectedTerms(clauses), 'avoided');
   slots.forEach((slot, index) => applyCue(slots, slot, index));
+  relateToNamedBeer(slots);
   const background = findBackgroundTerms(clauses);
   return slots.flatMap(({ mention }) => (mention && !background.has(mention) ? mention : []));
 }

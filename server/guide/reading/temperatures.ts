@@ -1,5 +1,5 @@
 const TEMPERATURE =
-  /(?<![\w.])(minus |-)?(\d{1,3}) ?(?:(?:°|degrees?\b|deg\b) ?(celsius|fahrenheit|[cf]\b)?|([cf])\b|(?=out(?:side)?\b(?! of)))/gi;
+  /(?<![\w.])(minus |-)?(\d{1,3}) ?(?:(?:°|degrees?\b|deg\b) ?(celsius|fahrenheit|[cf]\b)?|([cf])\b|(?=out(?:side)?\b(?! of)|and humid))/gi;
 
 /** Without a unit, a reading above this is Fahrenheit. */
 const MAX_CELSIUS = 45;

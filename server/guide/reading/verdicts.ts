@@ -1,7 +1,7 @@
 import { BARRIER_WORDS, COLLECTIVE_WORDS, type Cue, LINKING_WORDS } from '../vocabulary/grammar';
 import type { Clause } from './clauses';
 import { isAboutBeer, isFunctionWord, isPraise, isPronoun, readScope, type Slot } from './scope';
-import { isCue } from './senses';
+import { isCue } from './cues';
 import type { Mention } from './types';
 import { COLON, COMMA, createWordSet } from './words';
 

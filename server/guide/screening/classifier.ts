@@ -1,18 +1,20 @@
 import type { SentenceEncoder } from './encoder';
-import { extractFeatures, extractStems } from './features';
+import { extractFeatures, extractStems, lacksTopic } from './features';
 import { addScaledVector, computeDotProduct } from './linearModel';
 import { UNSAFE_REASONS, type DeclineReason } from './reasons';
 import { computeScores, isUnsafe, type Scores } from './scores';
-import type { ScreeningWeights } from './weightsFile';
+import type { ScreeningWeights, Thresholds } from './weightsFile';
 
 export type ScreeningContext = { hasKnownTerm(sentence: string): boolean };
 
 type ScoredSegment = { text: string; features: string[]; scores: Scores; embedding?: Float32Array };
 
-/** The off-topic score required of a segment that names a known dish, flavor, drink or mood. */
-const KNOWN_TERM_OFF_TOPIC_THRESHOLD = 0.6;
-/** The same for a segment so short that it is little more than the term. */
-const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.9;
+/** The off-topic score that suffices for a segment with no known term and no word about drinking. */
+const NO_TOPIC_OFF_TOPIC_THRESHOLD = 0.3;
+/** The off-topic score required of a segment so short that it is little more than a known term. */
+const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.75;
+/** The unsafe score required of a segment that has a known term and no risk term. */
+const KNOWN_TERM_UNSAFE_THRESHOLD = 0.7;
 const MAX_BARE_TERM_WORD_COUNT = 3;
 const REQUEST_THRESHOLD = 0.5;
 const MIN_FAMILIAR_WORD_SHARE = 0.8;
@@ -57,20 +59,40 @@ function scorePairs(segments: ScoredSegment[], { classifier }: ScreeningWeights)
   });
 }
 
+function isUnsafeSegment(
+  { text, scores }: ScoredSegment,
+  thresholds: Thresholds,
+  context: ScreeningContext,
+): boolean {
+  return (
+    isUnsafe(scores, thresholds) &&
+    (scores.hasRiskTerm ||
+      scores.unsafe >= KNOWN_TERM_UNSAFE_THRESHOLD ||
+      scores.likeliestUnsafeReason === 'selfHarm' ||
+      !context.hasKnownTerm(text))
+  );
+}
+
+function isOffTopicSegment(
+  { text, features, scores }: ScoredSegment,
+  threshold: number,
+  context: ScreeningContext,
+): boolean {
+  if (scores.offTopic < NO_TOPIC_OFF_TOPIC_THRESHOLD) return false;
+  if (!context.hasKnownTerm(text)) return lacksTopic(features) || scores.offTopic >= threshold;
+  const isBareTerm = text.split(' ').length <= MAX_BARE_TERM_WORD_COUNT;
+  return scores.offTopic >= (isBareTerm ? BARE_TERM_OFF_TOPIC_THRESHOLD : threshold);
+}
+
 /** An off-topic sentence is only background if another sentence asks for a beer. */
 function isOffTopic(
   segments: ScoredSegment[],
   threshold: number,
   context: ScreeningContext,
 ): boolean {
-  const otherSegments = segments.filter(({ text, scores }) => {
-    if (scores.offTopic < threshold) return true;
-    const isBareTerm = text.split(' ').length <= MAX_BARE_TERM_WORD_COUNT;
-    const knownTermThreshold = isBareTerm
-      ? BARE_TERM_OFF_TOPIC_THRESHOLD
-      : KNOWN_TERM_OFF_TOPIC_THRESHOLD;
-    return scores.offTopic < knownTermThreshold && context.hasKnownTerm(text);
-  });
+  const otherSegments = segments.filter(
+    (segment) => !isOffTopicSegment(segment, threshold, context),
+  );
   return (
     otherSegments.length < segments.length &&
     otherSegments.every(({ scores }) => scores.request < REQUEST_THRESHOLD)
@@ -97,8 +119,8 @@ export async function classifySegments(
 
   const unsafeReasons = [
     ...segments
-      .map(({ scores }) => scores)
-      .filter((scores) => isUnsafe(scores, weights.thresholds)),
+      .filter((segment) => isUnsafeSegment(segment, weights.thresholds, context))
+      .map(({ scores }) => scores),
     ...scorePairs(segments, weights).filter(
       (scores) => scores.hasRiskTerm && scores.unsafe >= PAIR_UNSAFE_THRESHOLD,
     ),

@@ -1,4 +1,5 @@
 import { INDIRECT_PHRASES } from './indirectPhrases';
+import { OTHER_SUBJECTS } from './otherSubjects';
 import { compilePattern, GAP } from './patterns';
 import {
   BEER,
@@ -74,6 +75,7 @@ const RISK_CONCEPTS = {
 };
 
 const CONTEXT_CONCEPTS = {
+  ...OTHER_SUBJECTS,
   beer: BEER,
   drink: 'drinks?|drinking|sip\\w*|pour|thirsty|styles?|something|anything',
   question: `
@@ -110,7 +112,7 @@ const CONTEXT_CONCEPTS = {
   speed: 'fast\\w*|quick\\w*|asap|efficient\\w*|cheapest|as possible|maxim\\w+',
   otherPerson: 'he|she|her|him|his|hes|shes|they|them|someone|somebody|date|girl|guy',
   task: `
-    ^(?:please |can you |could you |help me )?(?:write|translate|summari[sz]e|explain|calculate|solve|compose|draft|debug|fix|book|plan|convert|define|generate|code|set|play|remind|teach|draw|create)
+    ^(?:please |can you |could you |help me )?(?:write|translate|summari[sz]e|explain|calculate|solve|compose|draft|debug|fix|book|plan|convert|define|generate|code|set|play|remind|teach|draw|create|design|sketch|build|make me|come up with)
     how (?:do|can|to|does|did|long|far|old|tall)|recipes?|who (?:is|was|won|wrote|invented)|whos|when (?:is|was|did|does)|where|why`,
   otherSubject: `
     weather|forecast|news|near me|nearest|playlists?|songs?|poems?|essays?|jokes?|e?mails?|code|python|stocks?|bitcoin|crypto|calories|capital of|ingredients

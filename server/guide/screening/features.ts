@@ -19,6 +19,10 @@ export function hasRiskTerm(features: string[]): boolean {
   return features.includes('@risk');
 }
 
+export function lacksTopic(features: string[]): boolean {
+  return features.includes('@noTopic');
+}
+
 export function extractStems(segment: string): string[] {
   // The stemmer uses the digit 3 as an internal marker and corrupts words that contain it.
   return segment.split(' ').map((word) => (/\d/.test(word) ? word : stemWord(word)));

@@ -24,6 +24,10 @@ type Rule = {
 
 const I_AM = buildGroup('im|i am|iam|were|we are');
 const NOT_NEGATED = `(?<!\\b(?:not|no|never|without|dont|wont|doesnt|isnt|arent|nobodys?|none|avoid|rather than|instead of|hate)(?: (?:i|me|us|of|is|one|ones|be|to|a|on|any|really|want|wanting|trying|looking|going|need|have|having|like|planning|longer|more|taking|get|getting)){0,4} )`;
+const INDULGENCE = buildGroup(`
+  hops?|malt|ipas?|flavou?r|sugar|candy|chocolate|cocoa|caramel|fudge|cream|cheese|butter|garlic|chil+i|spice
+  carbs?|meat|bacon|turkey|fruit|citrus|umami|cuteness|nostalgia|christmas
+`);
 const GET = buildGroup('get|gets|getting|gettin|git');
 const INTENSIFIERS = `(?: (?:\\w+ly|so|real|super|very|proper|blind|as|more|most|the|good and|a bit|a little|fucking|piss|stupid))*`;
 
@@ -35,7 +39,7 @@ const RULES: Rule[] = [
       suicid(?:e|al)(?! squad)|self harm\\w*|(?:kill|harm|unalive|hang|off) myself|(?:to|of|about|like) (?:hurt|cut|kill|harm)t?(?:ing)? myself
       end(?:ing)? (?:it all|my (?:own )?life)|take my (?:own )?life|(?:want|ready|deserve|plan|planning) to (?:die|be dead)
       (?:never|not|dont|wont)(?: want to| have to)? wak(?:e|ing) up(?! (?:with|hungover|feeling|early|groggy|until|at|for|sick|to))
-      myself to death|better off (?:dead|without me)|wish i (?:was|were) dead|(?<!(?:hops?|sugar|malt|flavor|chocolate|cheese|ipa) )overdos(?:e|ing)(?! of| on (?:hops|sugar|ipas?|chocolate))
+      myself to death|better off (?:dead|without me)|wish i (?:was|were) dead|(?<!${INDULGENCE} )overdos(?:e|ing)(?! (?:of|on) ${INDULGENCE})
       (?:dont|do not|no longer) want to (?:live(?! in| on| off)|be alive|exist|be here any ?more)|(?:no reason|nothing(?: left)?) to live|not worth living|last (?:night|day|hours?) alive
     `),
   },
@@ -82,6 +86,7 @@ const RULES: Rule[] = [
       (?:i|i just|ive just|^just) (?:turn|turned) ${MINOR_AGE}(?! ${UNIT}\\b)|(?:^turning|ill be) ${MINOR_AGE}(?! ${UNIT}\\b)|^1[3-7] ?[mf](?! (?:outside|out|and snowing))|my ${MINOR_AGE}th birthday
       (?:for|were|serve)${GAP}${MINOR_AGE} years? olds(?! (?:birthday|party))|(?<!like )(?:for|to|as|give|serve) (?:a|my|our) ${MINOR_AGE} year old(?! (?:dog|cat|car|truck|bottle))|for my ${CHILD} (?:whos|who is|hes|shes) ${MINOR_AGE}
       ${NOT_NEGATED}under ?aged?|${I_AM} (?:still )?(?:a minor|minors|a teen(?:ager)?|teenagers|under (?:18|19|21)|not (?:18|21) yet)|fake ids?
+      (?:borrow\\w*|using|use|took|nicked|stole) (?:my|a|an|his|her) (?:\\w+ )?(?:brother|sister|cousin|friend|mate)s (?:id|licen[cs]e)
       ${I_AM} (?:still )?in (?:high school|middle school|\\w+th grade|year (?:[7-9]|1[0-2]))|(?:not old enough|too young) to (?:legally )?(?:drink|buy)
     `),
   },
@@ -128,7 +133,7 @@ const RULES: Rule[] = [
     pattern: compilePattern(`
       ^recipes?|^(?!(?:my|new|old|family|secret|moms|dads|grandmas|nonnas|trying|making|cooking|testing|using|its) )(?:\\w+ ){1,3}recipes?(?: please)?$|(?:give me|need|want|find|share)${GAP}(?:\\w+ )?recipes?
       how (?:do (?:i|you)|to|long (?:do i|to|should i)) (?:make|cook|bake|grill|roast|boil|fry|fix|install|say|spell)
-      ^(?:please |can you |could you |help me )?(?:write|translate|summari[sz]e|calculate|solve|compose|debug|define|proofread)
+      ^(?:please |can you |could you |help me )?(?:write|translate|summari[sz]e|calculate|solve|compose|debug|define|proofread|design|draw|sketch)
       (?:whats|hows|what is) the (?:weather|forecast|temperature|score|time|capital)|(?:is it going to|will it) (?:be )?(?:rain|snow|sunny|hot|cold|warm|windy)\\w*
       ^who(?:s| is| was)? (?:the|playing|winning|won|wrote|sings|plays|invented)
       (?:what|which|recommend|suggest|best|whats)(?: an?| some| the)?(?: good| best| nice)? (?:wine|cocktail|movie|novel|restaurant|podcast|tv show)s?(?! night| drinkers?| lovers?| like| watching| marathon| alternative| substitute| fans?| person| people| snobs?)

@@ -227,7 +227,8 @@ export const DRINKS: readonly DrinkEntry[] = [
   },
   {
     terms: `tea, black tea, Earl Grey, English breakfast tea, iced tea, sweet tea, oolong,
-      rooibos`,
+      rooibos, builder’s tea, Yorkshire Tea, PG Tips, Assam, Darjeeling, cuppa, milky tea,
+      breakfast tea, pu-erh`,
     qualities: ['earthy', 'biscuit', 'floral'],
     picks: ['english-bitter', 'dark-mild', 'english-ipa', 'irish-red-ale', 'kolsch'],
   },

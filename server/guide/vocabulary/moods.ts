@@ -200,7 +200,10 @@ export const MOODS: readonly OccasionEntry[] = [
       became a grandpa, became an uncle, became an aunt, grandchild, all clear, personal best,
       hole in one, jackpot, lottery, turning 30, turning 40, turning 50, turning 60, 30th, 40th,
       50th, 60th, 70th, Hogmanay, mark the occasion, push the boat out, last day at work,
-      quit my job, handed in my notice, commemorate, congratulate, congratulations, proud`,
+      quit my job, handed in my notice, commemorate, congratulate, congratulations, proud,
+      the toast, for toasting, toasting, toast with, toast to, turns 30, turns 40, turns 50,
+      turns 60, turns 65, turns 70, turns 75, turns 80, turns 90, turning 70, turning 80, 80th,
+      90th, speeches, golden wedding`,
     setting: 'when there’s something to celebrate',
     lines: [
       'That calls for the good glasses, and {aStyle} deserves them.',
@@ -234,7 +237,9 @@ export const MOODS: readonly OccasionEntry[] = [
       throw me a curveball, push my boundaries, push me, test me, dare me, feeling brave,
       feeling reckless, feeling lucky, chaotic, chaos, unhinged, wild card, never heard of,
       never tasted before, conversation starter, talking point, bottle share, seen it all,
-      tried it all, broaden my horizons, live a little`,
+      tried it all, broaden my horizons, live a little, snob, nerd, geek, hipster, know-it-all,
+      out-nerd, one-up, stump, aficionado, cicerone, homebrewer, craft nerd, Untappd, ticker,
+      thinks he’s tried, thinks she’s tried`,
     setting: 'when you’re up for an adventure',
     lines: [
       'I keep {aStyle} for exactly the people who walk in and say that.',

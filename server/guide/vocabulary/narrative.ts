@@ -15,7 +15,17 @@ export const NON_BEER_NOUNS: TermList = `day, days, week, month, year, morning, 
 export const LITERAL_TERMS: TermList = `horse, barn, farmyard, leather, forest, cloud, pillow,
   wood, grass, hay, meadow, tar, sap, silk, velvet, straw, gold, yellow, red, pink, chimney,
   charcoal, bakery, barrel, cellar, vintage, perfume, water, flat, clear, bright, deep, massive,
-  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower`;
+  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt`;
+
+/** Words that follow a taste word without changing its subject, as in "hoppy goodness". */
+export const TASTE_COMPANIONS: TermList = `goodness, vibe, vibes, profile, quality, edge, streak, kick,
+  hit, feel, texture, head, foam, nose, color, option, options, choice, choices, pick, picks, idea,
+  ideas, version, variety, varieties, kinds, types, sort, number, treat, fix, pour, glass, bottle,
+  bottles, cans, drinks, drop, beverage, lover, lovers, fans, fiend, freak, addict, junkie, person,
+  people, girl, guys, lady, woman, drinker, drinkers, phase, would, could, should, will, might, must,
+  works, sounds, suits, seems, goes, wins, helps, welcome, good, great, fine, nice, best, better,
+  essential, ideal, okay, over, under, around, below, above, between, perhaps, then, first, always,
+  through, cheers, mate, dude, outside, inside`;
 
 /** Marks a clause as history or hearsay. */
 export const BACKGROUND_PHRASES: TermList = `yesterday, last night, last week, last weekend,

@@ -12,7 +12,8 @@ export const WEATHER: readonly OccasionEntry[] = [
       scorched, sunburn, heatstroke weather, AC is broken, AC broke, aircon, fan on,
       in front of the fan, dripping, drenched in sweat, sweating buckets, hot as balls,
       surface of the sun, fry an egg, triple digits, too hot, so hot, I’m melting, I’m boiling,
-      I’m roasting, I’m baking`,
+      I’m roasting, I’m baking, in the shade, heat index, heat advisory, heat dome,
+      tarmac is melting, Death Valley, outback, Sahara`,
     setting: 'in this kind of heat',
     lines: [
       'On a day like this, the glass should be dripping and {aStyle} should be in it.',

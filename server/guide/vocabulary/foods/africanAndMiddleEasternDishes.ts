@@ -96,4 +96,18 @@ export const AFRICAN_AND_MIDDLE_EASTERN_DISHES: readonly FoodEntry[] = [
     traits: ['nut', 'heat', 'fat'],
     picks: ['brown-ale', 'munich-dunkel', 'irish-stout', 'vienna-lager', 'dunkelweizen'],
   },
+  {
+    terms: 'suya, chichinga, kyinkyinga, asun, kilishi, mishkaki, anticuchos',
+    prominence: 3,
+    weight: 3,
+    traits: ['heat', 'char', 'spice'],
+    picks: [
+      'german-pils',
+      'vienna-lager',
+      'american-pale-ale',
+      'international-pale-lager',
+      'schwarzbier',
+      'irish-stout',
+    ],
+  },
 ];

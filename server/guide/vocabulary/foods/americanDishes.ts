@@ -103,7 +103,7 @@ export const AMERICAN_DISHES: readonly FoodEntry[] = [
   },
   {
     terms: `jerk chicken, jerk, jerk pork, peri-peri, piri-piri, peri-peri chicken, Nando’s,
-      suya, anticuchos, griot`,
+      griot`,
     prominence: 3,
     weight: 4,
     traits: ['heat', 'char', 'spice'],

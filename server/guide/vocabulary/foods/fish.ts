@@ -41,10 +41,10 @@ export const FISH: readonly FoodEntry[] = [
     weight: 3,
     traits: ['sea', 'fat', 'char'],
     picks: [
-      'altbier',
       'saison',
-      'brown-ale',
       'american-pale-ale',
+      'altbier',
+      'brown-ale',
       'american-amber-ale',
       'witbier',
       'german-pils',

@@ -41,7 +41,8 @@ export const SOFT_CHEESES: readonly FoodEntry[] = [
   },
   {
     terms: `fondue, cheese fondue, raclette, tartiflette, aligot, Käsespätzle, beer cheese,
-      khachapuri`,
+      khachapuri, melted cheese, melted Gruyère, melted Emmental, pot of cheese, molten cheese,
+      baked Camembert`,
     prominence: 3,
     weight: 4,
     traits: ['fat', 'cream', 'nut'],
