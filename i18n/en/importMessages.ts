@@ -6,7 +6,7 @@ export const importMessages = {
     rowsQuoted:
       'Each row of this file is squeezed into one cell. In your spreadsheet, split it with Text to Columns and save it again, or choose the original export.',
     noBeerColumn:
-      'No column in this file names the beer. Found: {{headers}}. Put “Beer” at the top of the column with the beer names and save the file again.',
+      'No column in this file names the beer. Found: {{headers}}. Start the file with a row of column names, with “Beer” above the beer names, and save it again.',
     brokenQuotes:
       'Row {{rowNumber}} has a stray quotation mark (") that would run cells or rows together. Remove it and save the file again.',
     invalidJson:

@@ -9,6 +9,8 @@ const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 50;
 /** A row that names this many fields is the header, and the search stops. */
 const CERTAIN_FIELD_COUNT = 4;
+/** Below more rows than this, a lone header word is data, such as a beer called "Pivo". */
+const MAX_ROWS_ABOVE_WEAK_HEADER = 2;
 
 export type CsvLayout = { delimiter: string; headerIndex: number; headers: string[] };
 
@@ -26,9 +28,12 @@ function countSplitRecords({ records }: Sample): number {
 function findHeader(samples: readonly Sample[], minCellCount: number) {
   let best: (CsvLayout & { fieldCount: number }) | undefined;
   for (const { delimiter, records } of samples) {
-    for (const [headerIndex, headers] of records.entries()) {
-      if (countFilled(headers) < minCellCount) continue;
+    const candidates = [...records.entries()].filter(
+      ([, cells]) => countFilled(cells) >= minCellCount,
+    );
+    for (const [candidateIndex, [headerIndex, headers]] of candidates.entries()) {
       const fieldCount = countHeaderFields(headers);
+      if (fieldCount < 2 && candidateIndex > MAX_ROWS_ABOVE_WEAK_HEADER) continue;
       if (best && fieldCount <= best.fieldCount) continue;
       best = { delimiter, headerIndex, headers, fieldCount };
       if (fieldCount >= CERTAIN_FIELD_COUNT) return best;

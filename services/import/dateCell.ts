@@ -1,4 +1,4 @@
-import { addLocalDays, isLocalDate, type LocalDate } from '@/data/dates';
+import { addLocalDays, isLocalDate, type LocalDate, toLocalDate } from '@/data/dates';
 import { normalizeText } from '@/data/text';
 
 import type { DateOrder } from './types';
@@ -11,24 +11,28 @@ const CENTURY_PIVOT = 70;
 const SERIAL_EPOCH = '1899-12-30';
 
 const MONTH_NAMES = [
-  'january januar januari janner janvier enero',
-  'february februar februari fevrier febrero',
-  'march marz maerz mrz maart mrt mars marzo',
-  'april avril abril',
-  'may mai mei mayo',
-  'june juni juin junio',
-  'july juli juillet julio',
-  'august augustus aout agosto',
-  'september septembre septiembre setiembre',
-  'october oktober octobre octubre',
-  'november novembre noviembre',
-  'december dezember decembre diciembre',
+  'january januar januari janner janvier enero gennaio janeiro',
+  'february februar februari fevrier febrero febbraio fevereiro',
+  'march marz maerz mrz maart mrt mars marts marzo marco',
+  'april avril abril aprile',
+  'may mai maj mei mayo maggio maio',
+  'june juni juin junio giugno junho',
+  'july juli juillet julio luglio julho',
+  'august augustus augusti aout agosto',
+  'september septembre septiembre setiembre settembre setembro',
+  'october oktober octobre octubre ottobre outubro',
+  'november novembre noviembre novembro',
+  'december dezember decembre diciembre dicembre dezembro',
 ].map((names) => names.split(' '));
 
 /** A time of day and its UTC offset. Both are dropped, so the date stays as written. */
 const TIME_OF_DAY =
-  /\d\d?[:h]\d\d(:\d\d([.,]\d+)?)?( ?[ap]m)?(\s*(utc|gmt)?[+-]\d\d?(:?\d\d)?)?|\d\d?(\.\d\d)?\s*([ap]m|uhr|uur)\b/;
+  /\d\d?[:h]\d\d(:\d\d([.,]\d+)?)?( ?[ap]m)?(\s*\(?(utc|gmt)?[+-]\d\d?(:?\d\d)?)?|\d\d?(\.\d\d)?\s*([ap]m|uhr|uur)\b/;
 const SERIAL_NUMBER = /^([2-7]\d{4})([.,]\d+)?$/;
+/** Seconds or milliseconds since 1970, for the years 2001 to 2033. */
+const UNIX_TIME = /^(1\d{9})(\d{3})?$/;
+/** Notion writes a range as "March 4, 2024 → March 5, 2024". */
+const RANGE_END = /→.*/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(t\d+z?)?$/;
 const SHORT_ISO_DATE = /^\d\d-\d\d-\d\d(?!\d)/;
 
@@ -64,6 +68,7 @@ export function parseDateCell(cell: string): DateCell | undefined {
   const text = cell
     .normalize('NFKC')
     .toLowerCase()
+    .replace(RANGE_END, '')
     .replace(TIME_OF_DAY, ' ')
     .trim()
     .replace(COMPACT_DATE, '$1-$2-$3');
@@ -71,6 +76,10 @@ export function parseDateCell(cell: string): DateCell | undefined {
   const serialNumber = SERIAL_NUMBER.exec(text)?.[1];
   if (serialNumber) {
     return { date: addLocalDays(SERIAL_EPOCH, Number(serialNumber)), datesByOrder: {} };
+  }
+  const unixSeconds = UNIX_TIME.exec(text)?.[1];
+  if (unixSeconds) {
+    return { date: toLocalDate(new Date(Number(unixSeconds) * 1000)), datesByOrder: {} };
   }
 
   const [first, second, third, ...extraNumbers] = text.match(/\d+/g) ?? [];

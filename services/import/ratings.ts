@@ -9,7 +9,7 @@ const MAX_RATING_LENGTH = 40;
 const NUMERIC_RATING =
   /^(\d*\.?\d+(?:e[+-]?\d+)?) ?(?:(%)|(?:\/|out of|of|von|van|op|uit|sur|de|sobre) ?(\d+(?:\.0)?))? ?(?:([★⭐*]|stars?|sterne?|ster(?:ren)?|[ée]toiles?|estrellas?)|points?|pts|punkte|punten|puntos)?$/;
 const STAR_RATING = /^([★⭐*]*)(\.5)?(☆*)$/;
-const HEADER_SCALE = /(?:\/ ?|of |[01] ?[-–] ?)([1-9]\d?)\D*$|(?:^|[^\d.,])(5|10|20|100)\D*$/;
+const HEADER_SCALE = /(?:\/ ?|of |[01] ?[-–] ?)([1-9]\d?)\D*$|(?:^|[^\d.,])(5|10|20|50|100)\D*$/;
 
 /** `scale` is set when the cell states its own, as "4/5", "85%" and "★★★★" do. */
 type RatingCell = { value: number; scale?: number };

@@ -11,6 +11,7 @@ const CHUNK_LENGTH = 256 * 1024;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*\n/i;
 /** An empty cell, a ruled line or a Markdown code fence. */
 const BLANK_CELL = /^\s*(:?[-=_]{2,}:?\s*|:-:\s*|```\w*\s*)?$/;
+const LIST_MARKER = /^\s*([-*•]|\d{1,4}[.)]) +/;
 
 /** Papa Parse takes a quote as text unless it directly follows the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
@@ -55,6 +56,7 @@ export async function readCsv(fileText: string): Promise<Pick<ImportTable, 'head
 
   let { headers } = layout;
   assertColumnCount(headers.filter(isFilled).length);
+  const isList = headers.length === 1;
   const rows: ImportRow[] = [];
   let recordCount = 0;
   await parseInChunks(removeSpacesBeforeQuotes(text, delimiter), delimiter, ({ data, errors }) => {
@@ -70,7 +72,8 @@ export async function readCsv(fileText: string): Promise<Pick<ImportTable, 'head
     for (const cells of data) {
       if (recordCount === headerIndex) headers = cells;
       if (recordCount > headerIndex && !cells.every((cell) => BLANK_CELL.test(cell))) {
-        rows.push({ rowNumber: recordCount + 1, cells });
+        const rowCells = isList ? cells.map((cell) => cell.replace(LIST_MARKER, '')) : cells;
+        rows.push({ rowNumber: recordCount + 1, cells: rowCells });
       }
       recordCount += 1;
     }

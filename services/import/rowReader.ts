@@ -14,6 +14,10 @@ import type { RatingColumn } from './ratings';
 import { findRowProblem, type RowProblem } from './rowProblems';
 import type { ColumnMapping, ImportRow, ImportTable } from './types';
 
+/** Notion exports a relation as "Old Mill (https://www.notion.so/Old-Mill-0123abcd)". */
+const NOTION_LINK = / \(https:\/\/(www|app)\.notion\.(so|com)\/[^\s)]*\)/g;
+const COMBINING_CHARACTER = /[\u0300-\u036f\u1100-\u11ff\u3099\u309a]/;
+
 const TEXT_FIELDS = ['beerName', 'brewery', 'note'] as const;
 type EntryText = Pick<EntryFields, (typeof TEXT_FIELDS)[number]>;
 
@@ -40,9 +44,10 @@ type RowReaderSettings = {
   today: LocalDate;
 };
 
-/** Joins accents that macOS stores apart from their letters. */
-function composeText(text: string): string {
-  return /[\u0300-\u036f\u1100-\u11ff\u3099\u309a]/.test(text) ? text.normalize('NFC') : text;
+/** Removes Notion's links, and joins accents that macOS stores apart from their letters. */
+function cleanText(cell: string): string {
+  const text = cell.replace(NOTION_LINK, '');
+  return COMBINING_CHARACTER.test(text) ? text.normalize('NFC') : text;
 }
 
 export function createRowReader(settings: RowReaderSettings): (row: ImportRow) => RowReading {
@@ -52,7 +57,7 @@ export function createRowReader(settings: RowReaderSettings): (row: ImportRow) =
   const tomorrow = addLocalDays(today, 1);
 
   const readStyle = memoizeByCell((cell) => {
-    const text = isMissingValue(cell) ? '' : composeText(toSingleLine(cell));
+    const text = isMissingValue(cell) ? '' : cleanText(toSingleLine(cell));
     return { text, style: text ? matchStyleName(text) : undefined };
   });
 
@@ -66,7 +71,7 @@ export function createRowReader(settings: RowReaderSettings): (row: ImportRow) =
   }
 
   function readText(row: ImportRow, isExported: boolean): EntryText {
-    const cleanCell = isExported ? unescapeFormula : composeText;
+    const cleanCell = isExported ? unescapeFormula : cleanText;
     const beerName = cleanCell(getCell(row, columns.beer));
     const brewery = cleanCell(getCell(row, columns.brewery));
     const note = cleanCell(getCell(row, columns.note));

@@ -22,6 +22,10 @@ it.each([
   '31 mrt 2019',
   'dimanche 31 mars 2019 à 20h30',
   '31 de marzo de 2019',
+  '31 de março de 2019',
+  'March 31, 2019 7:00 PM (GMT+2)',
+  'March 31, 2019 → April 2, 2019',
+  String(new Date(2019, 2, 31, 23, 30).getTime() / 1000),
   '43555',
   '43555,99',
 ])('reads "%s" as 2019-03-31', async (cell) => {

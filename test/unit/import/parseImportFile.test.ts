@@ -60,6 +60,16 @@ it('drops the delimiters that pad a one-column list', async () => {
   expect(entries).toMatchObject([{ beerName: 'Low Tide' }]);
 });
 
+it('drops the markers of a bulleted list', async () => {
+  const { entries } = await previewText('Beers I have tried:\n- Low Tide\n2. Echo\n');
+  expect(entries).toMatchObject([{ beerName: 'Low Tide' }, { beerName: 'Echo' }]);
+});
+
+it('drops the link of a Notion relation', async () => {
+  const text = 'Name,Brewery\nEcho,Old Mill (https://www.notion.so/Old-Mill-0123abcd?pvs=21)\n';
+  expect((await previewText(text)).entries).toMatchObject([{ brewery: 'Old Mill' }]);
+});
+
 it('accepts 50,000 rows', async () => {
   const { rows } = await parseImportFile(`Beer,Rating\n${'a,4\n'.repeat(50_000)}`);
   expect(rows).toHaveLength(50_000);
@@ -75,6 +85,7 @@ it.each([
   ['a table without a beer column', 'noBeerColumn', 'Brewery,Rating\nOld Mill,4\n'],
   ['a title above unknown headers', 'noBeerColumn', 'Beers\nWas;Wer\na;b\nc;d\n'],
   ['a table without a header', 'noBeerColumn', 'Low Tide,Old Mill Brewery,4\nEcho,Two Gates,3\n'],
+  ['a list with a beer named like a header', 'noBeerColumn', 'Echo\nDusk\nOak\nPivo\nFern\n'],
   ['an unclosed quote', 'brokenQuotes', 'Beer,Notes\na,"open\nb,c\n'],
   ['a quote that a later row closes', 'brokenQuotes', 'Beer,Notes\na,"open\nb,"c"\n'],
   ['a quote that merges cells', 'brokenQuotes', 'Beer,Brewery,Notes\n"Hop" Stout,Old Mill,"dry"\n'],

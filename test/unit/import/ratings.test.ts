@@ -58,8 +58,8 @@ it.each(['Score /10', 'Rating (1-10)', 'Score out of 10'])(
   },
 );
 
-it('takes an unusual scale from the header', async () => {
-  expect(getValues(await previewRatings(['40'], { header: 'Score /50' }), 'rating')).toEqual([4]);
+it.each(['Score /50', 'Score (50)'])('takes an unusual scale from "%s"', async (header) => {
+  expect(getValues(await previewRatings(['40'], { header }), 'rating')).toEqual([4]);
 });
 
 it('asks for the scale instead of rescaling a column for one outlier', async () => {
