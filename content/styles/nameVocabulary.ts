@@ -75,7 +75,7 @@ export const SPELLINGS_BY_TERMS: Record<string, string> = {
   maltliquor: 'malt liquor',
   radler: 'Alster, Alsterwasser, panaché',
 
-  wheat: 'weiten, tarwe, blé, trigo, frumento, pszeniczne, pšeničné, wheaten',
+  wheat: 'weiten, tarwe, blé, trigo, frumento, pszeniczne, pšeničné, veteöl, hvedeøl, wheaten',
   weizen: 'hefe, hef, hefeweizen, hefeweissbier, weiss, weisse, weissbier, weizenbier, weisses',
   'dark weizen': 'Dunkelweizen',
   'weizen bock': 'Weizenbock, wheat bock',
@@ -188,4 +188,5 @@ export const STOP_WORDS =
   'a, an, and, or, of, the, with, from, in, on, de, du, des, la, le, style, styled, type, other, ' +
   'traditional, classic, contemporary, historical, specialty, craft, brewing, brewery, brewed, ' +
   'premium, seasonal, company, co, bottle, can, pint, ABV, IBU, alc, vol, alcohol, flavor, flavour, flavored, ' +
-  'flavoured, aroma, note, taste, like, something, very';
+  'flavoured, aroma, note, taste, like, something, very, but, for, what, goes with, pairs with, ' +
+  'gluten free, alcohol free';

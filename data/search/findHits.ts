@@ -60,7 +60,9 @@ function getCompleteness({ terms }: PhraseDocument, { matchedTerms }: DocumentMa
   return requiredTerms.filter((term) => matchedTerms.has(term)).length / requiredTerms.length;
 }
 
-function isDirectHit({ entry }: Hit): boolean {
+/** Whether `hit` describes the style itself, as opposed to sharing a word with something near it. */
+export function isDirectHit({ entry, completeness }: Hit): boolean {
+  if (entry.kind === 'dish') return completeness === 1;
   return entry.kind === 'styleName' || entry.kind === 'attribute';
 }
 
@@ -82,8 +84,8 @@ export function findHits(tokens: readonly Token[]): Hit[] {
     })
     .filter((hit) => !isAttributeSynonymHit(hit));
 
-  // Part of a beer's or an outside style's name counts only if it includes a word that describes
-  // no style directly. Otherwise "belgian" would find American IPA through "Belgian IPA".
+  // Part of the name of a beer, a dish or an outside style counts only if it includes a word that
+  // describes no style directly. Otherwise "belgian" would find American IPA through "Belgian IPA".
   const directTokens = new Set(
     hits
       .filter(isDirectHit)

@@ -11,8 +11,6 @@ export type ParsedQuery = {
   isOtherDrink: boolean;
 };
 
-const MAX_QUERY_LENGTH = 200;
-
 /** Joins the last two words when they begin a spelling of several words, as in "new eng". */
 function joinUnfinishedSpelling(words: readonly string[]): readonly string[] {
   const prefix = words.slice(-2).join('');
@@ -23,10 +21,17 @@ function joinUnfinishedSpelling(words: readonly string[]): readonly string[] {
   return isUnfinished ? [...words.slice(0, -2), prefix] : words;
 }
 
+function tokenizeKeywords(words: readonly string[]): Token[] {
+  return tokenizeWords(words, getSearchLexicon()).filter((token) => token.terms.join() !== 'beer');
+}
+
+/** Whether `text` has any word other than stop words and "beer". */
+export function hasKeywords(text: string): boolean {
+  return tokenizeKeywords(splitLabelWords(text)).length > 0;
+}
+
 function tokenizeQuery(words: readonly string[]): Token[] {
-  const tokens = tokenizeWords(words, getSearchLexicon()).filter(
-    (token) => token.terms.join() !== 'beer',
-  );
+  const tokens = tokenizeKeywords(words);
   // On its own, a stop word is the start of a longer word: "co" on the way to "coffee".
   return tokens.length > 0
     ? tokens
@@ -48,9 +53,8 @@ function isRefinement({ pattern, tokens }: ParsedQuery, typedPattern: NamePatter
 
 /** Tokenizes `query`, with typos corrected, and finds the style name in it. */
 export function parseQuery(query: string): ParsedQuery {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
-  const words = splitLabelWords(text);
+  const words = splitLabelWords(query);
   const typed = parseWords(words);
-  const corrected = parseWords(correctWords(joinUnfinishedSpelling(words), text));
+  const corrected = parseWords(correctWords(joinUnfinishedSpelling(words), query));
   return !typed.pattern || isRefinement(corrected, typed.pattern) ? corrected : typed;
 }

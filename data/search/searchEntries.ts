@@ -10,7 +10,8 @@ import { splitList } from './lexicon';
 
 export type MatchReason = {
   /** 'closest' means that `text` is a style outside the catalog, or a beer of such a style. */
-  field: 'name' | 'alias' | 'closest' | 'example' | 'flavor' | 'aroma' | 'origin' | 'family';
+  field:
+    'name' | 'alias' | 'closest' | 'example' | 'flavor' | 'aroma' | 'origin' | 'family' | 'pairing';
   /** The display text that matched. */
   text: string;
 };
@@ -19,7 +20,7 @@ export type MatchReason = {
 export type SearchEntry = {
   style: Style;
   phrase: string;
-  kind: 'styleName' | 'outsideStyleName' | 'beerName' | 'attribute';
+  kind: 'styleName' | 'outsideStyleName' | 'beerName' | 'attribute' | 'dish';
   weight: number;
   /** Undefined for color, strength and body, which have no display text. */
   reason: MatchReason | undefined;
@@ -34,6 +35,7 @@ const FIELD_WEIGHTS: Record<MatchReason['field'], number> = {
   origin: 4,
   flavor: 4,
   aroma: 2,
+  pairing: 0.5,
 };
 const DESCRIPTOR_WEIGHT = 4;
 /** The most that prominence adds to a weight. Smaller than the gap between two field weights. */
@@ -75,6 +77,9 @@ export function createSearchEntries(style: Style): SearchEntry[] {
   });
   style.aromaTags.forEach((text, index) => {
     addEntries('attribute', { field: 'aroma', text }, [], 1 / (index + 1));
+  });
+  style.pairings.forEach((text, index) => {
+    addEntries('dish', { field: 'pairing', text }, [], 1 / (index + 1));
   });
   return [...entries, ...createDescriptorEntries(style)];
 }

@@ -3,7 +3,8 @@ import type { Style } from '@/content/types';
 import { findHits, type Hit } from './findHits';
 import type { Token } from './lexicon';
 import type { NamePattern } from './namePatterns';
-import { parseQuery, type ParsedQuery } from './parseQuery';
+import { extractNegations } from './negations';
+import { hasKeywords, parseQuery, type ParsedQuery } from './parseQuery';
 import type { MatchReason } from './searchEntries';
 
 export type { MatchReason };
@@ -13,6 +14,7 @@ export type StyleMatch = { style: Style; reasons: MatchReason[] };
 
 type Candidate = { style: Style; hits: readonly Hit[] };
 
+const MAX_QUERY_LENGTH = 200;
 /** The style that a label names outranks a relative with one more matching attribute, not two. */
 const NAMED_STYLE_BONUS = 1.5;
 
@@ -136,16 +138,26 @@ function selectReasons(hits: readonly Hit[], tokens: readonly Token[]): MatchRea
   );
 }
 
-/**
- * Returns the styles that match every word of `query`, best first. When none does, `query` is read
- * as a label with words of its own, and the style or beer that it names is returned.
- */
-export function searchStyles(query: string): StyleMatch[] {
-  if (query.trim() === '') return [];
-
-  const parsedQuery = parseQuery(query);
+function findMatches(text: string): StyleMatch[] {
+  const parsedQuery = parseQuery(text);
   return rankCandidates(parsedQuery).map(({ style, hits }) => ({
     style,
     reasons: selectReasons(hits, parsedQuery.tokens),
   }));
+}
+
+/**
+ * Returns the styles that match every word of `query`, best first. When none does, `query` is read
+ * as a label with words of its own, and the style or beer that it names is returned. A negated
+ * word, as in "not bitter", removes the styles that it describes.
+ */
+export function searchStyles(query: string): StyleMatch[] {
+  if (query.trim() === '') return [];
+
+  const { text, excludedStyles } = extractNegations(query.slice(0, MAX_QUERY_LENGTH));
+  const isOnlyNegation = excludedStyles.size > 0 && !hasKeywords(text);
+  const matches = isOnlyNegation
+    ? STYLES.map((style) => ({ style, reasons: [] }))
+    : findMatches(text);
+  return matches.filter(({ style }) => !excludedStyles.has(style));
 }

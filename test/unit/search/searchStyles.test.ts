@@ -56,6 +56,7 @@ describe('the first result', () => {
     ['reads another language', 'birra rossa', 'irish-red-ale'],
     ['reads abbreviations', 'NZ pils', 'german-pils'],
     ['reads color and strength', 'strong dark german', 'doppelbock'],
+    ['ranks the classic pairing of a dish first', 'what goes with mussels', 'witbier'],
     ['reads a town', 'Bamberg', 'rauchbier'],
     ['ranks a name before a tag', 'bitter', 'english-bitter'],
     ['ranks a prominent tag first', 'coffee', 'irish-stout'],
@@ -92,16 +93,46 @@ describe('the result set', () => {
     expect(searchIds(FLAVOR_NAMES[tag])).toEqual(expect.arrayContaining(expectedIds));
   });
 
+  test('for a dish includes every style that pairs with it', () => {
+    const missedDishes = STYLES.flatMap(({ id, pairings }) =>
+      pairings.filter((dish) => !searchIds(dish).includes(id)),
+    );
+    expect(missedDishes).toEqual([]);
+  });
+
+  test('for a flavor has no style that only pairs with a dish of that flavor', () => {
+    expect(searchIds('chocolate')).not.toContain('fruit-lambic');
+  });
+
+  test('omits the styles that a negated word describes', () => {
+    expect(searchIds('ipa but not too bitter')).toEqual(['hazy-ipa']);
+  });
+
+  test('for a negation alone is every other style', () => {
+    const expectedIds = STYLES.map(({ id }) => id).filter((id) => id !== 'rauchbier');
+    expect(searchIds('something not smoky')).toEqual(expectedIds);
+  });
+
+  test('ignores a negation in an invented name', () => {
+    expect(searchIds('No Regrets IPA')).toEqual(searchIds('Regrets IPA'));
+  });
+
   test('treats a lone stop word as a prefix', () => {
     expect(searchIds('la')).toContain('vienna-lager');
   });
 
-  test.each(['', '   ', '?!', 'xyzzy', 'hello world', 'purple monkey dishwasher', 'apple cider'])(
-    'is empty for "%s"',
-    (query) => {
-      expect(searchStyles(query)).toEqual([]);
-    },
-  );
+  test.each([
+    '',
+    '   ',
+    '?!',
+    'xyzzy',
+    'hello world',
+    'purple monkey dishwasher',
+    'apple cider',
+    'gluten free',
+  ])('is empty for "%s"', (query) => {
+    expect(searchStyles(query)).toEqual([]);
+  });
 
   test('lists a style at most once for any text', () => {
     const property = fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (query) => {
@@ -122,6 +153,7 @@ describe('reasons', () => {
     ['roasty', 'flavor', 'Chocolate'],
     ['balsamic', 'aroma', 'balsamic'],
     ['austrian', 'origin', 'Austria'],
+    ['mussels', 'pairing', 'Mussels'],
   ])('for "%s" give the %s "%s"', (query, field, text) => {
     expect(searchStyles(query)[0]?.reasons).toEqual([{ field, text }]);
   });
