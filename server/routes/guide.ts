@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { GUIDE_LIMITS, type GuideResponse } from '@/data/guide/contract';
 import type { GuideEngine } from '@/server/guide/types';
 import { HttpError } from '@/server/http/errors';
+import { createPacer } from '@/server/http/pacing';
 import { createRateLimitConfig } from '@/server/http/rateLimit';
 import { parseBody } from '@/server/http/validation';
 import { createQuotaKey } from '@/server/quota/quotaKey';
@@ -14,6 +15,8 @@ import { guideRequestSchema } from './guideRequestSchema';
 export const MAX_CONCURRENT_GUIDE_REQUESTS = 50;
 
 const DAILY_LIMIT = GUIDE_LIMITS.requestsPerDay;
+
+const waitForEngineSlot = createPacer();
 
 type GuideRouteOptions = { engine: GuideEngine; quotaStore: QuotaStore; getNow(): Date };
 
@@ -34,6 +37,7 @@ async function answerRequest(
   const usage = await quotaStore.getUsage(quotaKey);
   if (usage.usedCount >= DAILY_LIMIT && !usage.isCharged) throw createDailyLimitError();
 
+  await waitForEngineSlot();
   const answer = await engine.answer({
     text: request.text,
     entries: request.includeNotes ? request.entries : [],
@@ -56,10 +60,8 @@ export function addGuideRoute(app: FastifyInstance, options: GuideRouteOptions):
   let activeRequestCount = 0;
 
   // The app sets its counter to 0 on a 429, so every refusal but the daily limit is a 503.
-  app.post('/guide', { config: createRateLimitConfig(503) }, async (request, reply) => {
+  app.post('/guide', { config: createRateLimitConfig(503) }, async (request) => {
     if (activeRequestCount >= MAX_CONCURRENT_GUIDE_REQUESTS) {
-      // A flood that repeats on keep-alive connections would starve new ones in the accept queue.
-      reply.header('connection', 'close');
       throw new HttpError(503, 'overloaded', 'Too many Guide requests are in progress', {
         retryAfterSeconds: 2,
       });

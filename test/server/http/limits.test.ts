@@ -70,7 +70,7 @@ for (const [description, TRUST_PROXY, expectedStatus] of [
 
 async function createSaturatedApp(context) {
   const engine = createBlockedEngine();
-  const { post } = await createTestApp(database.stores, { answer: engine.answer });
+  const { app, post } = await createTestApp(database.stores, { answer: engine.answer });
   const responses = Promise.all(
     Array.from({ length: MAX_CONCURRENT_GUIDE_REQUESTS }, () =>
       post('/guide', createGuideRequest()),
@@ -82,13 +82,21 @@ async function createSaturatedApp(context) {
   }
   context.after(finishRequests);
   await waitUntil(() => engine.callCount === MAX_CONCURRENT_GUIDE_REQUESTS);
-  return { post, finishRequests };
+  return { app, post, finishRequests };
 }
 
 test('a saturated /guide refuses with a 503 and Retry-After', async (context) => {
   const { post } = await createSaturatedApp(context);
   const response = await post('/guide', createGuideRequest());
   assert.deepEqual([response.statusCode, response.headers['retry-after']], [503, '2']);
+});
+
+test('a saturated /guide keeps the connection of a refused request open', async (context) => {
+  const { app, post } = await createSaturatedApp(context);
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  context.after(() => app.close());
+  const response = await post('/guide', createGuideRequest());
+  assert.equal(response.headers.connection, 'keep-alive');
 });
 
 test('/events is served while /guide is saturated', async (context) => {
