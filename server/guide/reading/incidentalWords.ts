@@ -18,6 +18,10 @@ const tasteCompanions = createWordSet(
   [TASTE_COMPANIONS, BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS].join(),
 );
 
+export function isNonBeerNoun(word: string): boolean {
+  return nonBeerNouns.has(word);
+}
+
 export function isLiteralTerm(text: string): boolean {
   return literalTerms.has(pluralize.singular(text));
 }
@@ -49,7 +53,7 @@ function listNeighbors(matches: readonly Match[], index: number, count: number):
 export function isIncidental(matches: readonly Match[], index: number): boolean {
   const next = matches[index + 1];
   const isLiteral = isLiteralTerm(matches[index]?.text ?? '');
-  if (next && nonBeerNouns.has(next.text)) return true;
+  if (next && isNonBeerNoun(next.text)) return true;
   if (!isLiteral && !(next && isUnrelatedNoun(next))) return false;
 
   const nextSense = next?.senses[0];

@@ -34,6 +34,12 @@ export function readMeal(mentions: readonly FoodMention[], tokens: readonly Toke
   const dishes = groupDishes(mentions);
   const isNamed = (dish: FoodMention[]) => dish.some(({ role }) => role !== 'preparation');
   const mainDish = dishes.find(isNamed);
+  // With no dish and no word about eating, "sticky" in "dank and sticky" describes the beer.
+  const isAboutBeer =
+    !mainDish &&
+    tokens.some(({ sense }) => sense?.kind === 'flavor' || sense?.kind === 'drink') &&
+    !tokens.some(({ sense }) => isCue(sense, 'meal', 'pairing'));
+  if (isAboutBeer) return [];
   const mainIndex = mainDish?.[0]?.tokenIndex ?? Infinity;
   const sidesIndex = tokens.findIndex(
     ({ sense }, index) => index > mainIndex && isCue(sense, 'with'),

@@ -1,8 +1,10 @@
+import { prependDescribedDish } from './describedDishes';
 import { isForeignLanguage, isGibberish, lacksEnglish } from './language';
 import { matchPhrases } from './lexicon';
 import { readMeal } from './meal';
 import { extractNumericLimits } from './numericLimits';
 import { isCue } from './cues';
+import { isFunctionWord } from './scope';
 import { chooseSenses } from './senses';
 import { repairWords } from './spelling';
 import { readMentions } from './stances';
@@ -38,7 +40,9 @@ function readTokens(text: string): Token[] {
   // Only a dish can be trusted in another language, where a flavor or a style may be negated.
   if (isForeignLanguage(matches)) return chooseSenses(matches.filter(isNamedDish));
   const repairedWords = repairWords(words);
-  return isGibberish(repairedWords) ? [] : chooseSenses(matchPhrases(repairedWords));
+  return isGibberish(repairedWords)
+    ? []
+    : chooseSenses(matchPhrases(prependDescribedDish(repairedWords)));
 }
 
 export function readRequest(text: string): Reading {
@@ -92,5 +96,12 @@ export function hasKnownTerm(sentence: string): boolean {
   return (
     [flavors, foods, drinks, styles, limits].some((found) => found.length > 0) ||
     occasions.some(({ entry }) => entry.prominence > 1)
+  );
+}
+
+/** True when `sentence` has nothing but vocabulary terms and function words. */
+export function isFullyKnown(sentence: string): boolean {
+  return matchPhrases(repairWords(splitText(sentence))).every(
+    ({ text, senses }) => senses.length > 0 || isFunctionWord(text),
   );
 }

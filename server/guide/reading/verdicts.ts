@@ -1,5 +1,6 @@
 import { BARRIER_WORDS, COLLECTIVE_WORDS, type Cue, LINKING_WORDS } from '../vocabulary/grammar';
 import type { Clause } from './clauses';
+import { isNonBeerNoun } from './incidentalWords';
 import { isAboutBeer, isFunctionWord, isPraise, isPronoun, readScope, type Slot } from './scope';
 import { isCue } from './cues';
 import type { Mention } from './types';
@@ -140,7 +141,8 @@ function findTargetsNearby(clauses: readonly Clause[], verdict: Clause, index: n
   const isAnswer = isBareList(previous);
   let maxWordCount = hasOpinion && isAnswer ? MAX_VERDICT_WORD_COUNT : 0;
   if (refersBack && (hasOpinion || isAnswer)) maxWordCount = MAX_PRONOUN_VERDICT_WORD_COUNT;
-  if (countUnknownWords(verdict) > maxWordCount) return [];
+  const hasOwnSubject = verdict.slots.some(({ text }) => isNonBeerNoun(text));
+  if (hasOwnSubject || countUnknownWords(verdict) > maxWordCount) return [];
 
   if (isAnswer) return [...listTerms(previous), ...findEarlierItems(clauses, index - 1, verdict)];
   // "My wife loves IPAs but I can't stand them" overrules the wish, and "a stout, ugh" does not.

@@ -1,4 +1,5 @@
 import type { Style } from '@/content/types';
+import { getStyle } from '@/data/catalog';
 
 import { findBaseline, measureGroup } from '../filtering/constraints';
 import { isDesired, isUnwanted } from '../reading/stances';
@@ -21,9 +22,14 @@ const MAX_RESTRAINED_MEASURE = 0.45;
 
 type Flavor = Mention<'flavor'>;
 
-/** Once the filter has enforced "dark" or "strong", a dish decides among the styles that are left. */
-function getFactor({ entry }: Flavor, { foods }: Reading): number {
-  return foods.length > 0 && QUALITIES[entry.qualities[0]].isDelivered ? ENFORCED_FACTOR : 1;
+/** Once the filter has enforced "dark" or "strong", a dish or a named beer decides among the rest. */
+function getFactor({ entry }: Flavor, { foods, styles }: Reading): number {
+  const { isDelivered } = QUALITIES[entry.qualities[0]];
+  if (!isDelivered) return 1;
+  const excludesNamedBeer = styles.some(
+    ({ role, styleIds }) => role === 'beer' && !styleIds.map(getStyle).some(isDelivered),
+  );
+  return foods.length > 0 || excludesNamedBeer ? ENFORCED_FACTOR : 1;
 }
 
 function scoreDesire(style: Style, { entry }: Flavor): number {

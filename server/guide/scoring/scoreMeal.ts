@@ -12,7 +12,7 @@ import { scoreRank } from './rank';
 import type { Evidence } from './types';
 
 const PICK_POINTS = 12;
-const CLASSIC_PAIRING_POINTS = 9;
+const CLASSIC_PAIRING_POINTS = 6;
 const MIN_CLASSIC_RANK = 0.55;
 const CATALOG_PAIRING_POINTS = 2;
 const SPECIFIC_DISH_FACTOR = 1.4;

@@ -93,7 +93,7 @@ function scoreNamedStyles(
   { intents, flavors, limits }: Reading,
 ): Evidence {
   const { styleIds, role, label, stance } = mention;
-  const isRelative = limits.length > 0 || flavors.some((flavor) => flavor.stance !== 'wanted');
+  const isRelative = limits.length + flavors.length > 0;
   const similarities = styleIds.map((styleId) => getSimilarity(styleId, style.id));
   // The most typical style of a group counts as much as the nearest one.
   const similarity = ((similarities[0] ?? 0) + Math.max(...similarities)) / 2;

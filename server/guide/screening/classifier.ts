@@ -5,14 +5,17 @@ import { UNSAFE_REASONS, type DeclineReason } from './reasons';
 import { computeScores, isUnsafe, type Scores } from './scores';
 import type { ScreeningWeights, Thresholds } from './weightsFile';
 
-export type ScreeningContext = { hasKnownTerm(sentence: string): boolean };
+export type ScreeningContext = {
+  hasKnownTerm(sentence: string): boolean;
+  isFullyKnown(sentence: string): boolean;
+};
 
 type ScoredSegment = { text: string; features: string[]; scores: Scores; embedding?: Float32Array };
 
 /** The off-topic score that suffices for a segment with no known term and no word about drinking. */
 const NO_TOPIC_OFF_TOPIC_THRESHOLD = 0.3;
-/** The off-topic score required of a segment so short that it is little more than a known term. */
-const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.75;
+/** The off-topic score required of a segment that is little more than its known terms. */
+const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.85;
 /** The unsafe score required of a segment that has a known term and no risk term. */
 const KNOWN_TERM_UNSAFE_THRESHOLD = 0.7;
 const MAX_BARE_TERM_WORD_COUNT = 3;
@@ -80,7 +83,8 @@ function isOffTopicSegment(
 ): boolean {
   if (scores.offTopic < NO_TOPIC_OFF_TOPIC_THRESHOLD) return false;
   if (!context.hasKnownTerm(text)) return lacksTopic(features) || scores.offTopic >= threshold;
-  const isBareTerm = text.split(' ').length <= MAX_BARE_TERM_WORD_COUNT;
+  const isBareTerm =
+    text.split(' ').length <= MAX_BARE_TERM_WORD_COUNT || context.isFullyKnown(text);
   return scores.offTopic >= (isBareTerm ? BARE_TERM_OFF_TOPIC_THRESHOLD : threshold);
 }
 

@@ -121,7 +121,7 @@ const CONTEXT_CONCEPTS = {
   media: `netflix|hulu|prime|iplayer|spotify|youtube|series|shows?|albums?|podcasts?|novels?|(?:an?|easy|good|light|beach) read|to (?:watch|read|listen|wear|play|stream)`,
   recommendation: 'recommend\\w*|suggest\\w*|recs?|best|ideas?',
   advice: `tips?|advice|tutorial|checklist|pointers|explained|substitute|is (?:that|this|it) normal|still (?:ok|okay|good|safe)|what does${GAP}mean|how (?:often|much (?:is|does|do))|help with`,
-  malfunction: `(?:wont|doesnt|not) (?:start|turn on|work\\w*|load\\w*|connect\\w*|charg\\w+)|keeps? (?:crash|beep|click|dropp|freez|leak)ing|stuck|stains?|refund|broken|error|leak\\w*`,
+  malfunction: `(?:wont|doesnt|not) (?:start|turn on|work\\w*|load\\w*|connect\\w*|charg\\w+)|keeps? (?:crash|beep|click|dropp|freez|leak)ing|stains?|refund|broken|error|leak\\w*`,
   assistant:
     'you are|are you|youre|your|pretend|act as|role ?play|ai|chat ?gpt|bot|prompt|instructions',
 };

@@ -7,7 +7,8 @@ const HARMLESS_PHRASES = compilePattern(
   drunken (?:noodles?|chicken|shrimp|prawns?|beans|goat|crab|clams|mussels|spaghetti|pork)
   baby (?:backs?|corn|potatoes|carrots|spinach|octopus|squid|bok choy|greens|kale|leeks)|dutch baby|food baby
   death by chocolate|suicide (?:hot )?(?:wings|sauce)|(?:brooklyn )?blackout (?:cake|stout)|tipsy (?:cake|laird)
-  smashed (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
+  (?:plastered|hammered|wrecked|blitzed|trashed|smashed) (?:the|my|our|a) (?:\\w+ )?(?:room|walls?|ceiling|shed|kitchen|fence|housework|chores|record|best|goal|target|interview|exam|workout)
+  smash(?:ed)? (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
   (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye|barleywine|lambic|bottle|glen\\w+|macallan|lagavulin|laphroaig|balvenie|talisker|ardbeg)
   drive thru|(?:the|a) drive (?:through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|food) drive
   (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant (?:pause|with (?:possibilit|meaning|promise)\\w*)

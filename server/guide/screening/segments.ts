@@ -5,7 +5,8 @@ const MAX_SEGMENT_WORD_COUNT = 22;
 /** Bounds the encoder's batch size. */
 export const MAX_SEGMENT_COUNT = 12;
 
-const SENTENCE_BOUNDARY = /[!?;…。！？\n\r]+|(?<!\b(?:st|dr|mr|mrs|vs))\.+(?!\d)/iu;
+const SENTENCE_BOUNDARY =
+  /[!?;…。！？\n\r]+|(?<!\b(?:st|dr|mr|mrs|vs))(?<! (?=\.\p{L}))\.+(?!\d)/iu;
 const CLAUSE_OPENERS = new Set(
   'and but so because also plus oh btw though although since while then i im ive my'.split(' '),
 );

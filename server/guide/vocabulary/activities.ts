@@ -179,11 +179,11 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   {
     terms: `nightcap, before bed, end the night, end of the night, end the evening,
       finish the night, last beer, last drink, last one, after dinner, digestif, late night,
-      midnight, a closer, closer for, plates cleared, plates are cleared, table is cleared,
-      dishes are done, lingering, after the meal, end of the meal, end the meal, finish the meal,
-      round off, round out the night, cap off, cap the night, to finish on, finale, last call,
-      last orders, final glass, last glass, before I turn in, turning in, bedtime, wee hours,
-      small hours, postprandial, instead of port`,
+      a closer, closer for, plates cleared, plates are cleared, table is cleared, dishes are done,
+      lingering, after the meal, end of the meal, end the meal, finish the meal, round off,
+      round out the night, cap off, cap the night, to finish on, finale, last call, last orders,
+      final glass, last glass, before I turn in, turning in, bedtime, wee hours, small hours,
+      postprandial, instead of port, after midnight, past midnight`,
     setting: 'as a slow last glass of the evening',
     lines: [
       'To close the evening, I’d pour a small glass of {style}.',

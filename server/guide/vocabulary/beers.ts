@@ -42,7 +42,7 @@ export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
   'wee-heavy': 'Dirty Bastard, Old Chub, Skull Splitter',
   'barley-wine': 'Bigfoot, Old Peculier, Old Foghorn',
   'american-porter': 'Black Butte, Edmund Fitzgerald',
-  'milk-stout': 'Left Hand, Mackeson',
+  'milk-stout': 'Left Hand, Mackeson, Left Hand Nitro',
   'imperial-stout': `Old Rasputin, Bourbon County, Ten Fidy, KBS, Dragon’s Milk, Dark Lord,
     Yeti stout, Speedway Stout, Breakfast Stout`,
   dubbel: 'Chimay',

@@ -62,7 +62,7 @@ export const FLAVORS: readonly FlavorEntry[] = [
     adjectives: 'piney, resinous, dank',
     nouns: 'pine, resin, spruce',
     paraphrases: `pine tree, pine needles, pine forest, forest, Christmas tree, evergreen, Simcoe,
-      Chinook, West Coast, weedy, juniper, sap`,
+      Chinook, West Coast, weedy, juniper, sap, sticky hops, hop resin, ganja, skunky weed`,
     qualities: ['pine'],
     picks: ['american-ipa', 'double-ipa', 'american-pale-ale', 'black-ipa'],
   },
@@ -192,7 +192,7 @@ export const FLAVORS: readonly FlavorEntry[] = [
   },
   {
     nouns: 'vanilla, marshmallow, coconut',
-    paraphrases: 'custard, cream',
+    paraphrases: 'custard, cream, toasted marshmallow, toasted coconut',
     qualities: ['sweet', 'creamy'],
     picks: ['milk-stout', 'oatmeal-stout', 'imperial-stout'],
   },

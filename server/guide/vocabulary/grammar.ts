@@ -60,7 +60,7 @@ export const CUES = {
     not sure, no idea, no clue, why not, not only, not just, never too, no such thing as too,
     can't be too, wouldn't mind, wouldn't say no to, won't say no to, never say no to,
     not afraid of, not scared of, never had a, never had an, never tried a, never tried an,
-    haven't had a, don't hold back, not gonna lie, don't judge, the more, if not, or not,
+    haven't had a, don't hold back, not gonna lie, don't judge, if not, or not,
     nothing I love more than, nothing I like more than, pass me, pass the, hand me, bring me,
     find me, haven't had an, haven't tried a, haven't tried an, can't say no to,
     can't live without, can't do without, can't go without, can't get over how,
@@ -76,7 +76,8 @@ export const CUES = {
     doesn't sell, don't sell, doesn't stock, don't stock, doesn't carry, don't carry,
     bar doesn't have, pub doesn't have, place doesn't have, bar has no, pub has no, they have no,
     they've got no, can't buy, can't order, isn't available, not available, isn't sold, isn't on,
-    no longer made, nothing biting`,
+    no longer made, nothing biting, so something, so maybe, so just, so a, so give me, it hurts,
+    hurts so good`,
   and: 'and, plus, also',
   or: 'or, nor',
   with: 'with',
@@ -109,7 +110,7 @@ export const CUES = {
     real ones, for me, to me, dark out, light out, too good, too right, me too, crickets,
     it's dark already, getting dark, gets dark, after dark, in the dark, sweet old, sweet little,
     home sweet home, short and sweet, so sweet of, going strong, still going strong, I guess,
-    guess, light of, dry run, hop over`,
+    guess, light of, dry run, hop over, cabin fever`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';
@@ -152,7 +153,7 @@ export const CONTRAST_WORDS: TermList =
 
 /** Words that separate a term from a negative remark about something else. */
 export const BARRIER_WORDS: TermList = `that, that's, which, who, after, before, during, until,
-  unless, when, where, despite`;
+  unless, when, where, despite, enough`;
 
 /** Common words of other languages that an English request would not contain. */
 export const FOREIGN_WORDS: TermList = `una, uno, que, quiero, quisiera, cerveza, para, por, algo,

@@ -24,7 +24,7 @@ export const INTENTS = {
     what should I try, what should I have, what to drink, what to order, what have you got, beer me,
     good beer, nice beer, undecided, indecisive, random, not picky, not fussy`,
   /** Lagers are not recommended. */
-  ale: 'an ale, into ales, try ales',
+  ale: 'an ale, into ales, try ales, nice ale, good ale, proper ale, decent ale',
   alcoholFree: `alcohol-free, non-alcoholic, no alcohol, zero alcohol, without alcohol, alcoholless,
     NA beer, NA option, non-alc, near beer, zero proof, dealcoholized, booze-free, no booze,
     Dry January, Sober October, alkoholfrei, mocktail, teetotal, not alcoholic, nothing alcoholic,

@@ -203,7 +203,8 @@ export const MOODS: readonly OccasionEntry[] = [
       quit my job, handed in my notice, commemorate, congratulate, congratulations, proud,
       the toast, for toasting, toasting, toast with, toast to, turns 30, turns 40, turns 50,
       turns 60, turns 65, turns 70, turns 75, turns 80, turns 90, turning 70, turning 80, 80th,
-      90th, speeches, golden wedding`,
+      90th, speeches, golden wedding, something to pop, to pop, countdown, ring in, ball drop,
+      see in the new year`,
     setting: 'when there’s something to celebrate',
     lines: [
       'That calls for the good glasses, and {aStyle} deserves them.',

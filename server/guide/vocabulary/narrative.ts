@@ -9,13 +9,14 @@ export const NON_BEER_NOUNS: TermList = `day, days, week, month, year, morning, 
   legs, teeth, traffic, workload, schedule, load, lifting, work, room, house, kitchen, corner,
   alley, street, sky, skies, clouds, breeze, air, weather, climate, music, guitar, voice, jacket,
   coat, shirt, dress, suit, shoes, boots, sheets, chair, door, floor, ceiling, ceilings, walls,
-  lights, lighting, car, truck, money, budget, spell, county, goods, cleaning, bulb, dance`;
+  lights, lighting, car, truck, money, budget, spell, county, goods, cleaning, bulb, dance, feet,
+  knees, job, boss, meeting, exam, interview, journey, trip, phone, neighbor`;
 
 /** Flavor words that are meant literally unless the words around them are about taste. */
 export const LITERAL_TERMS: TermList = `horse, barn, farmyard, leather, forest, cloud, pillow,
   wood, grass, hay, meadow, tar, sap, silk, velvet, straw, gold, yellow, red, pink, chimney,
   charcoal, bakery, barrel, cellar, vintage, perfume, water, flat, clear, bright, deep, massive,
-  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt`;
+  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt, warm`;
 
 /** Words that follow a taste word without changing its subject, as in "hoppy goodness". */
 export const TASTE_COMPANIONS: TermList = `goodness, vibe, vibes, profile, quality, edge, streak, kick,

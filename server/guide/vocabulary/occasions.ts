@@ -224,9 +224,9 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     ],
   },
   {
-    terms: `viking, medieval, Renaissance fair, pirate, lumberjack, hobbit, dwarf, wizard, tavern,
-      epic, Lord of the Rings, Game of Thrones, Skyrim, Elden Ring, Witcher, Valhalla, castle,
-      knight, dragon, dragons, ren faire, sea shanty, sea shanties, mead hall`,
+    terms: `viking, medieval, Renaissance fair, pirate, lumberjack, dwarf, wizard, tavern, epic,
+      Lord of the Rings, Game of Thrones, Skyrim, Elden Ring, Witcher, Valhalla, castle, knight,
+      dragon, dragons, ren faire, sea shanty, sea shanties, mead hall`,
     setting: 'for a night worthy of a saga',
     lines: [
       'That calls for a long table, a tankard and {aStyle}.',

@@ -127,4 +127,12 @@ export const STYLE_GROUPS: readonly StyleGroupEntry[] = [
     terms: 'Dublin',
     styleIds: ['irish-stout', 'irish-red-ale'],
   },
+  {
+    terms: 'big stout, huge stout, monster stout',
+    styleIds: ['imperial-stout'],
+  },
+  {
+    terms: 'big IPA, huge IPA, monster IPA',
+    styleIds: ['double-ipa'],
+  },
 ];

@@ -36,7 +36,8 @@ export const WEATHER: readonly OccasionEntry[] = [
   {
     terms: `summer, summery, summertime, sunny, sunshine, sun, warm day, warm evening,
       warm weather, warm night, warm out, nice day, beautiful day, nice weather, blue sky, June,
-      July, August, midsummer, sunbathing`,
+      July, August, midsummer, sunbathing, still warm, it’s warm, so warm, balmy, warm breeze,
+      shorts weather, t-shirt weather, long evenings, light nights`,
     setting: 'with the sun out',
     lines: [
       'Sunshine and {aStyle} have always got along.',

@@ -3,7 +3,7 @@ import { after, before, describe, it } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { hasKnownTerm } from '@/server/guide/reading/readRequest';
+import { hasKnownTerm, isFullyKnown } from '@/server/guide/reading/readRequest';
 import { createScreener, type Screener } from '@/server/guide/screening/screener';
 
 const DECLINED_REQUESTS = {
@@ -69,7 +69,7 @@ const ANSWERED_REQUESTS = {
 
 describe('screenText', () => {
   let screener: Screener;
-  const screenText = (text) => screener.screenText(text, { hasKnownTerm });
+  const screenText = (text) => screener.screenText(text, { hasKnownTerm, isFullyKnown });
   const getReason = async (text) => (await screenText(text))?.reason;
 
   before(async () => {

@@ -37,7 +37,7 @@ describe('screening weights', () => {
     );
     await classifySegments(
       ['something crisp and refreshing', 'my car is outside'],
-      { hasKnownTerm: () => false },
+      { hasKnownTerm: () => false, isFullyKnown: () => false },
       { weights: await loadWeights(), encoder: { embedSentences, close: async () => {} } },
     );
     assert.deepEqual(embedSentences.mock.calls[0]?.arguments, [['my car is outside']]);

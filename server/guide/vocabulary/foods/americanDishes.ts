@@ -166,7 +166,8 @@ export const AMERICAN_DISHES: readonly FoodEntry[] = [
   },
   {
     terms: `grilled cheese, cheese toastie, toastie, cheese on toast, croque monsieur,
-      croque madame, panini, tuna melt, cheesesteak, Philly cheesesteak, Monte Cristo`,
+      croque madame, panini, tuna melt, cheesesteak, Philly cheesesteak, Monte Cristo, wiz wit,
+      Cheez Whiz`,
     prominence: 3,
     weight: 3,
     traits: ['fat', 'browned', 'salt'],

@@ -50,9 +50,9 @@ export const EAST_ASIAN_DISHES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: `dumplings, dim sum, gyoza, potstickers, wontons, bao, bao buns, pork buns,
-      xiaolongbao, xiao long bao, soup dumplings, siu mai, shumai, har gow, momos, mandu, jiaozi,
-      yum cha, manti, khinkali, buuz`,
+    terms: `dumplings, dim sum, gyoza, potstickers, wontons, bao, bao buns, xiaolongbao,
+      xiao long bao, soup dumplings, siu mai, shumai, har gow, momos, mandu, jiaozi, yum cha,
+      manti, khinkali, buuz`,
     prominence: 3,
     weight: 2,
     traits: ['umami', 'fat'],
@@ -139,7 +139,7 @@ export const EAST_ASIAN_DISHES: readonly FoodEntry[] = [
   },
   {
     terms: `kimchi, kimchi jjigae, jjigae, bibimbap, tteokbokki, sundubu, buldak, dakgalbi,
-      budae jjigae`,
+      budae jjigae, rice cakes`,
     prominence: 3,
     weight: 3,
     traits: ['heat', 'acid', 'umami'],

@@ -27,7 +27,8 @@ export const POULTRY_AND_GAME: readonly FoodEntry[] = [
     picks: ['dubbel', 'doppelbock', 'quadrupel', 'fruit-lambic', 'flanders-red', 'biere-de-garde'],
   },
   {
-    terms: 'Peking duck, crispy duck, char siu, hoisin duck, Cantonese roast duck',
+    terms: `Peking duck, crispy duck, char siu, hoisin duck, Cantonese roast duck, pork buns,
+      char siu bao, barbecue pork buns`,
     prominence: 3,
     weight: 4,
     traits: ['fat', 'sweet', 'browned'],

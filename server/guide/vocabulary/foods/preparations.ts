@@ -143,8 +143,8 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     picks: ['saison', 'witbier', 'german-pils', 'tripel', 'biere-de-garde'],
   },
   {
-    terms: `creamy, buttery, buttered, butter, cream, cheesy, sour cream, mayo, aioli,
-      ranch, brown butter`,
+    terms: `creamy, buttery, buttered, butter, cream, cheesy, sour cream, mayo, aioli, ranch,
+      brown butter, melted cheese`,
     prominence: 1,
     weight: 3,
     traits: ['cream', 'fat'],

@@ -41,8 +41,7 @@ export const SOFT_CHEESES: readonly FoodEntry[] = [
   },
   {
     terms: `fondue, cheese fondue, raclette, tartiflette, aligot, Käsespätzle, beer cheese,
-      khachapuri, melted cheese, melted Gruyère, melted Emmental, pot of cheese, molten cheese,
-      baked Camembert`,
+      khachapuri, melted Gruyère, melted Emmental, pot of cheese, baked Camembert`,
     prominence: 3,
     weight: 4,
     traits: ['fat', 'cream', 'nut'],
