@@ -52,9 +52,11 @@ function listNeighbors(matches: readonly Match[], index: number, count: number):
 /** True for a flavor word that is not about the beer: "a heavy day", "our barn wedding". */
 export function isIncidental(matches: readonly Match[], index: number): boolean {
   const next = matches[index + 1];
-  const isLiteral = isLiteralTerm(matches[index]?.text ?? '');
+  const text = matches[index]?.text ?? '';
+  const isLiteral = isLiteralTerm(text);
+  const isPhrase = text.includes(' ');
   if (next && isNonBeerNoun(next.text)) return true;
-  if (!isLiteral && !(next && isUnrelatedNoun(next))) return false;
+  if (!isLiteral && (isPhrase || !next || !isUnrelatedNoun(next))) return false;
 
   const nextSense = next?.senses[0];
   if (isLiteral && nextSense?.kind === 'occasion' && nextSense.entry.prominence > 1) return true;

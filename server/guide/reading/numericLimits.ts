@@ -152,6 +152,8 @@ function normalizeNumbers(text: string): string {
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(/(?<=[\d%]|percent)-(and|or)-/g, ' $1 ')
+    .replace(/(?<=[\d%]|percent)-(?=plus|max|min)/g, ' ')
     .replace(/single[- ](?:digits?|figures?)/g, 'under 10')
     .replace(/double[- ](?:digits?|figures)/g, '9.5% or more')
     .replace(NUMBER_WORD, (word, _group, index: number, whole: string) => {

@@ -69,7 +69,9 @@ function describeDislike(style: Style, qualityId: QualityId): Evidence[] {
   if (measure(style) > MAX_RESTRAINED_MEASURE) return [];
   // "Easy on the lightness" would not be English.
   if (
-    ['light', 'lowAlcohol', 'pale', 'dark', 'easygoing', 'unusual', 'complex'].includes(qualityId)
+    ['light', 'lowAlcohol', 'pale', 'dark', 'easygoing', 'unusual', 'complex', 'bland'].includes(
+      qualityId,
+    )
   )
     return [];
   const isAbsent =

@@ -244,6 +244,11 @@ const OVERALL_QUALITIES = {
     adjective: 'full of flavor',
     measure: (style) => rescale(measureIntensity(style), 0, 0.45),
   },
+  bland: {
+    noun: 'plainness',
+    adjective: 'plain',
+    measure: (style) => rescale(measureIntensity(style), 0.25, 0),
+  },
   complex: {
     noun: 'depth',
     adjective: 'layered',

@@ -31,7 +31,9 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
       moving boxes, unpacking, painting, DIY, garage, renovating, decorating, IKEA, flat-pack,
       assembling furniture, wallpapering, tiling, plastering, sanding, drywall, ironing,
       vacuuming, hoovering, decluttering, spring cleaning, deep clean, moved in, just moved in,
-      new apartment, new flat, workshop, woodworking, tinkering, fixing my bike`,
+      new apartment, new flat, workshop, woodworking, tinkering, fixing my bike, shelves, sawdust,
+      coat of paint, hauled boxes, hauling boxes, carrying boxes, new place, fixed the, odd jobs,
+      errands, to-do list`,
     setting: 'once the chores are done',
     lines: [
       'A finished job deserves something that takes no work at all.',
@@ -55,7 +57,7 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
       half marathon, parkrun, triathlon, ultra, long run, long ride, century ride,
       mountain biking, spin class, CrossFit, leg day, lifting, padel, badminton, volleyball,
       frisbee, rowing, canoeing, paddleboarding, trek, trekking, ramble, Munro, scramble,
-      dog walk, skateboarding`,
+      dog walk, skateboarding, on the hills, up a mountain, hill walk, hillwalking, miles today`,
     setting: 'once you’ve caught your breath',
     lines: [
       'Have a glass of water first, and then {aStyle} will taste wonderful.',
@@ -127,7 +129,8 @@ export const ACTIVITIES: readonly OccasionEntry[] = [
   {
     terms: `campfire, bonfire, fire pit, camping, campsite, around the fire, around a fire,
       stargazing, under the stars, in the woods, Bonfire Night, Guy Fawkes, tent, glamping,
-      camper van, caravan, chiminea, embers, meteor shower, northern lights`,
+      camper van, caravan, chiminea, embers, meteor shower, northern lights, stars are out,
+      stars coming out, fire’s crackling, round the fire`,
     setting: 'around a fire',
     lines: [
       'There’s something about {aStyle} that makes sense with sparks going up.',

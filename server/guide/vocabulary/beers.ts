@@ -17,7 +17,7 @@ export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
   'vienna-lager': 'Boston Lager, Samuel Adams, Modelo Negra',
   'munich-dunkel': 'Shiner',
   rauchbier: 'Schlenkerla',
-  doppelbock: 'Celebrator',
+  doppelbock: 'Celebrator, Dead Guy Ale',
   witbier: 'Allagash',
   'american-pale-ale': `Zombie Dust, Mirror Pond, Gamma Ray, Daisy Cutter, Pseudo Sue, SNPA,
     Coopers, Coopers Pale, Coopers Green, Little Creatures, Stone & Wood, Pacific Ale, Balter,
@@ -26,10 +26,10 @@ export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
   'blonde-ale': 'Big Wave, Spotted Cow, 805',
   'english-bitter': `London Pride, Doom Bar, Timothy Taylor, Speckled Hen, Landlord bitter,
     Taylor’s Landlord, Harvey’s, Harvey’s Best, Adnams, Wainwright, Abbot Ale, Spitfire, Pedigree,
-    Theakston’s, Butcombe, Hook Norton, Greene King`,
+    Theakston’s, Butcombe, Hook Norton, Greene King, Bishops Finger`,
   'american-ipa': `Two Hearted, Punk IPA, Sculpin, Jai Alai, Voodoo Ranger, Lagunitas, BrewDog,
     Dogfish Head, Elvis Juice, 60 Minute, Torpedo, Racer 5, Blind Pig, Union Jack, Fresh Squeezed,
-    Goose IPA, Goose Island, Harpoon IPA, Truth IPA, Bodhizafa`,
+    Goose IPA, Goose Island, Harpoon IPA, Truth IPA, Bodhizafa, Raging Bitch`,
   'hazy-ipa': `Heady Topper, Hazy Little Thing, Tree House, Trillium, Hazy Jane, Juicy Bits,
     Cloudwater, Julius, Focal Banger, King Sue, Other Half, Verdant, Deya, Steady Rolling Man,
     Juice Force, Mind Haze, Monkish`,
@@ -56,6 +56,11 @@ export const BEER_NICKNAMES: Partial<Record<StyleId, TermList>> = {
 };
 
 /** Words in beer names that more often mean a place or a person. */
-export const COMMON_PROPER_NOUNS: TermList = `Samuel, Adams, Alaskan, Anderson, Arthur, Athena, Avery, Bastard, Bernard, Birra,
-  Blanc, Brooklyn, Bruxelles, Camden, Canadian, Edmund, Elvis, Fitzgerald, Galicia, Gordon, Jaipur,
-  Kentucky, London, Maine, Marlene, Miguel, Milwaukee, Nevada, Sarah, Taylor, Thomas`;
+export const COMMON_PROPER_NOUNS: TermList = `Samuel, Adams, Alaskan, Anderson, Arthur, Athena,
+  Avery, Bastard, Bernard, Birra, Blanc, Brooklyn, Bruxelles, Camden, Canadian, Edmund, Elvis,
+  Fitzgerald, Galicia, Gordon, Jaipur, Kentucky, London, Maine, Marlene, Miguel, Milwaukee,
+  Nevada, Sarah, Taylor, Thomas, Aires, Aldi, Anguilla, Asda, Baku, Bali, Becky, Brighton, Brunei,
+  Buenos, Carlos, Casey, Chris, Crete, Domingo, Gary, Greg, Iceland, Indiana, Jamie, Jason,
+  Kansas, Karachi, Kong, Lagos, Lanka, Leeds, Lidl, Macao, Madrid, Maldives, Marco, Mariana,
+  Martinique, Megan, Perth, Pete, Porto, Saigon, Salvador, Samoa, Santiago, Sardinia, Seoul,
+  Sicily, Sofia, Sophie, Tahiti, Tampa, Tunis`;

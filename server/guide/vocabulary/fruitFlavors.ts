@@ -86,7 +86,8 @@ export const FRUIT_FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'plummy',
     nouns: 'dark fruit, raisin, fig, plum, prune, dried fruit, dates',
-    paraphrases: 'stewed fruit, sultana',
+    paraphrases: `stewed fruit, sultana, dark cherry, black cherry, damson, mincemeat, figgy,
+      raisiny, pruney, port-like`,
     qualities: ['dark-fruit'],
     picks: ['dubbel', 'quadrupel', 'doppelbock', 'barley-wine', 'baltic-porter', 'wee-heavy'],
   },

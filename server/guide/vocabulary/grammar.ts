@@ -50,7 +50,8 @@ export const CUES = {
     prefer, prefers, adore, fancy a, fancy something, crave, craving, looking for,
     in the mood for, into, fan of, favorite, something, rather, maybe, preferably, ideally, only,
     keep it, make it, would like, keen on, partial to, obsessed with, hankering for,
-    in the market for, up for, down for, feel like, how about, what about, sucker for`,
+    in the market for, up for, down for, feel like, how about, what about, sucker for,
+    fancy trying, fancy an, fancy some, fancy one, I fancy, we fancy`,
   /** Ends a negation. Includes idioms whose negative word negates nothing. */
   reset: `but, though, although, however, yet, still, instead, because, since, while, otherwise,
     I, I'm, I'd, I'll, I've, we, we're, she, he, give me, gimme, get me, show me, pour me,
@@ -110,7 +111,10 @@ export const CUES = {
     real ones, for me, to me, dark out, light out, too good, too right, me too, crickets,
     it's dark already, getting dark, gets dark, after dark, in the dark, sweet old, sweet little,
     home sweet home, short and sweet, so sweet of, going strong, still going strong, I guess,
-    guess, light of, dry run, hop over, cabin fever`,
+    guess, light of, dry run, hop over, cabin fever, parked, parking, booked, booking, carded,
+    presentation, showered, living, lived, falling, marked, stocking, next week, next month,
+    next weekend, next door, next day, next morning, too pricey, too expensive, too dear,
+    too hard to find, too hard to get, too rare, too far away`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';

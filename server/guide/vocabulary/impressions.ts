@@ -122,7 +122,6 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
     paraphrases: `lots of flavor, plenty of flavor, full of flavor, has flavor, with flavor,
       actual flavor, some flavor, real flavor, characterful, personality, interesting,
       tastes of something`,
-    complaints: 'bland, boring, tasteless, flavorless, dull, insipid',
     qualities: ['flavorful'],
     picks: [
       'american-pale-ale',
@@ -142,7 +141,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
       contemplative, fancy, elegant, refined, classy, posh, something special, age-worthy, cellar,
       vintage, take my time, linger over, special bottle, nice bottle, showstopper, show stopper,
       centerpiece, top shelf, the good stuff, corked, cork and cage, snifter, goblet,
-      something to think about, lots going on, a lot going on, to ponder over`,
+      something to think about, lots going on, a lot going on, to ponder over, sip for an hour,
+      make it last, that lasts, lasts all evening, to sip`,
     qualities: ['complex'],
     picks: [
       'quadrupel',
@@ -196,5 +196,12 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
       'irish-stout',
       'vienna-lager',
     ],
+  },
+  {
+    adjectives: 'plain-tasting',
+    complaints: `bland, boring, tasteless, flavorless, dull, insipid, generic, forgettable, watery,
+      watered down, thin, like water, water, dishwater, fizzy water, wishy-washy`,
+    qualities: ['bland'],
+    picks: ['american-lager', 'international-pale-lager'],
   },
 ];

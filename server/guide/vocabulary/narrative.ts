@@ -19,14 +19,16 @@ export const LITERAL_TERMS: TermList = `horse, barn, farmyard, leather, forest, 
   loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt, warm`;
 
 /** Words that follow a taste word without changing its subject, as in "hoppy goodness". */
-export const TASTE_COMPANIONS: TermList = `goodness, vibe, vibes, profile, quality, edge, streak, kick,
-  hit, feel, texture, head, foam, nose, color, option, options, choice, choices, pick, picks, idea,
-  ideas, version, variety, varieties, kinds, types, sort, number, treat, fix, pour, glass, bottle,
-  bottles, cans, drinks, drop, beverage, lover, lovers, fans, fiend, freak, addict, junkie, person,
-  people, girl, guys, lady, woman, drinker, drinkers, phase, would, could, should, will, might, must,
-  works, sounds, suits, seems, goes, wins, helps, welcome, good, great, fine, nice, best, better,
-  essential, ideal, okay, over, under, around, below, above, between, perhaps, then, first, always,
-  through, cheers, mate, dude, outside, inside`;
+export const TASTE_COMPANIONS: TermList = `goodness, vibe, vibes, profile, quality, edge, streak,
+  kick, hit, feel, texture, head, foam, nose, color, option, options, choice, choices, pick,
+  picks, idea, ideas, version, variety, varieties, kinds, types, sort, number, treat, fix, pour,
+  glass, bottle, bottles, cans, drinks, drop, beverage, lover, lovers, fans, fiend, freak, addict,
+  junkie, person, people, girl, guys, lady, woman, drinker, drinkers, phase, would, could, should,
+  will, might, must, works, sounds, suits, seems, goes, wins, helps, welcome, good, great, fine,
+  nice, best, better, essential, ideal, okay, over, under, around, below, above, between, perhaps,
+  then, first, always, through, cheers, mate, dude, outside, inside, here, thanks, usually,
+  mostly, often, sometimes, lately, every, until, into, onto, than, also, almost, already, anyway,
+  alone, aside, somehow, somewhere, whatever, whenever`;
 
 /** Marks a clause as history or hearsay. */
 export const BACKGROUND_PHRASES: TermList = `yesterday, last night, last week, last weekend,

@@ -7,7 +7,8 @@ export const OCCASIONS: readonly OccasionEntry[] = [
       cooler, coworkers, colleagues, happy hour, work event, networking, in-laws, neighbors,
       baby shower, office party, family gathering, family reunion, all sorts, mixed crowd,
       mixed tastes, picky, please everyone, suit everyone, nobody will hate, offend nobody,
-      big group, twenty people, open house, christening, stag do, bachelor party, BYOB`,
+      big group, twenty people, open house, christening, stag do, bachelor party, BYOB,
+      house full, whole family, houseful`,
     setting: 'for a crowd with mixed tastes',
     lines: [
       'With a room to please, {aStyle} is the one that doesn’t get left in the fridge.',
@@ -30,7 +31,8 @@ export const OCCASIONS: readonly OccasionEntry[] = [
   {
     terms: `all day, all afternoon, all night, all evening, long afternoon, long session,
       long night, day drinking, daytime, festival, concert, gig, lunchtime, midday, lunch break,
-      work lunch, business lunch, weeknight`,
+      work lunch, business lunch, weeknight, headliner, long haul session, hours of talking,
+      several rounds, pub crawl, bar crawl, bottomless`,
     setting: 'when the day is going to be a long one',
     lines: [
       'With hours still to go, {aStyle} is the sensible kind of delicious.',
@@ -119,7 +121,7 @@ export const OCCASIONS: readonly OccasionEntry[] = [
       look classy, look sophisticated, seem sophisticated, know what I’m doing, father-in-law,
       mother-in-law, future in-laws, new boss, thank-you gift, gallery opening, soirée,
       cocktail party, book club, wine snob, wine snobs, foodie, foodies, white tablecloth,
-      Michelin, dressed up`,
+      Michelin, dressed up, her parents, his parents, their parents`,
     setting: 'when you want to make an impression',
     lines: [
       'Turn up with {aStyle} and people will assume you know things.',
@@ -151,9 +153,8 @@ export const OCCASIONS: readonly OccasionEntry[] = [
   },
   {
     terms: `Christmas, Xmas, Christmas Eve, holidays, holiday season, festive, yule, Hanukkah,
-      Boxing Day, wrapping presents, decorating the tree, carols, Advent, Santa, stockings,
-      tinsel, mistletoe, Christmas market, putting up the tree, trimming the tree, Secret Santa,
-      Yuletide`,
+      Boxing Day, wrapping presents, decorating the tree, carols, Advent, Santa, tinsel,
+      mistletoe, Christmas market, putting up the tree, trimming the tree, Secret Santa, Yuletide`,
     setting: 'for the holidays',
     lines: [
       'When the decorations go up, I bring out the {style}.',
@@ -187,7 +188,9 @@ export const OCCASIONS: readonly OccasionEntry[] = [
     picks: ['irish-stout', 'irish-red-ale', 'oatmeal-stout', 'english-porter'],
   },
   {
-    terms: 'Halloween, spooky, horror, horror movie, scary movie, heavy metal, metal',
+    terms: `Halloween, spooky, horror, horror movie, scary movie, heavy metal, metal, villain,
+      vampire, Dracula, witch, witchy, haunted, séance, graveyard, ghost stories, full moon,
+      Friday the 13th`,
     setting: 'on a spooky night',
     lines: [
       'Turn the lights down, because {aStyle} looks the part.',
@@ -226,7 +229,7 @@ export const OCCASIONS: readonly OccasionEntry[] = [
   {
     terms: `viking, medieval, Renaissance fair, pirate, lumberjack, dwarf, wizard, tavern, epic,
       Lord of the Rings, Game of Thrones, Skyrim, Elden Ring, Witcher, Valhalla, castle, knight,
-      dragon, dragons, ren faire, sea shanty, sea shanties, mead hall`,
+      dragon, dragons, ren faire, sea shanty, sea shanties, mead hall, Gandalf, Beowulf, Norse`,
     setting: 'for a night worthy of a saga',
     lines: [
       'That calls for a long table, a tankard and {aStyle}.',

@@ -6,7 +6,7 @@ export const PLACES: readonly OccasionEntry[] = [
     terms: 'Düsseldorf, Rhineland',
     setting: 'by the Rhine',
     prominence: 2,
-    qualities: ['crisp'],
+    qualities: ['toast'],
     picks: ['altbier', 'kolsch', 'german-pils'],
   },
   {
@@ -25,8 +25,8 @@ export const PLACES: readonly OccasionEntry[] = [
   },
   {
     terms: 'Brussels, Bruges, Ghent, Antwerp, Leuven, Ardennes',
-    setting: 'in Belgium',
-    prominence: 2,
+    setting: 'with Belgium on your mind',
+    prominence: 3,
     qualities: ['fruity'],
     picks: ['tripel', 'dubbel', 'belgian-blond', 'gueuze', 'flanders-red', 'witbier'],
   },
@@ -50,5 +50,12 @@ export const PLACES: readonly OccasionEntry[] = [
     prominence: 2,
     qualities: ['hoppy'],
     picks: ['american-ipa', 'american-pale-ale', 'double-ipa', 'black-ipa'],
+  },
+  {
+    terms: 'Galway, Belfast, Connemara, Bloomsday, Ulysses, James Joyce, Pogues, trad session',
+    setting: 'with Ireland on your mind',
+    prominence: 3,
+    qualities: ['roasty'],
+    picks: ['irish-stout', 'irish-red-ale', 'oatmeal-stout', 'english-porter'],
   },
 ];

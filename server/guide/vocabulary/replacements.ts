@@ -93,6 +93,7 @@ export const WORD_REPLACEMENTS: Record<string, string> = {
   easier: 'more easygoing',
   spicier: 'more spicy',
   fancier: 'more complex',
+  spicey: 'spicy',
   bear: 'beer',
   wat: 'what',
   wut: 'what',

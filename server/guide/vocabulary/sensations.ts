@@ -35,7 +35,6 @@ export const SENSATIONS: readonly FlavorEntry[] = [
   {
     adjectives: 'light, light-bodied, delicate, airy, lightweight, subtle',
     paraphrases: `light body, featherweight, lightest, barely there, weightless, understated, slim`,
-    complaints: 'watery, watered down, thin, like water, water, dishwater, fizzy water',
     qualities: ['light'],
     picks: [
       'kolsch',
@@ -99,7 +98,7 @@ export const SENSATIONS: readonly FlavorEntry[] = [
     adjectives: 'bubbly, fizzy, sparkling, effervescent, spritzy, lively',
     nouns: 'bubbles, carbonation, fizz',
     paraphrases: 'carbonated, sparkle, sparkly, highly carbonated, tingly, prickly',
-    complaints: 'gassy, bloat, bloated, bloating, burp, burpy, flat',
+    complaints: 'gassy, bloat, bloated, bloating, burp, burpy',
     qualities: ['fizzy'],
     picks: ['saison', 'hefeweizen', 'tripel', 'berliner-weisse', 'gueuze', 'witbier'],
   },

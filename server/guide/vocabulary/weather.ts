@@ -13,7 +13,8 @@ export const WEATHER: readonly OccasionEntry[] = [
       in front of the fan, dripping, drenched in sweat, sweating buckets, hot as balls,
       surface of the sun, fry an egg, triple digits, too hot, so hot, I’m melting, I’m boiling,
       I’m roasting, I’m baking, in the shade, heat index, heat advisory, heat dome,
-      tarmac is melting, Death Valley, outback, Sahara`,
+      tarmac is melting, Death Valley, outback, Sahara, heatwave, hottest, warmest day,
+      cooked alive`,
     setting: 'in this kind of heat',
     lines: [
       'On a day like this, the glass should be dripping and {aStyle} should be in it.',
@@ -99,7 +100,8 @@ export const WEATHER: readonly OccasionEntry[] = [
       tipping down, tipping it down, hammering down, pelting, sideways rain, showers, drenched,
       sodden, soggy, sopping, wet socks, wellies, umbrella, hail, gale, howling, wind, lightning,
       murk, mizzle, bleak, dismal, grim out, grim outside, grim weather, foul weather,
-      bad weather, filthy weather`,
+      bad weather, filthy weather, rains, rained, rainstorm, raindrops, stuck indoors,
+      stuck inside`,
     setting: 'on a gray, damp day',
     lines: [
       'Let the weather do its thing; {aStyle} is made for watching it through a window.',
