@@ -23,6 +23,19 @@ const PREFIX_QUALITY = 0.8;
 /** A complete word ("corn") is rarely the start of another ("Corona"). */
 const KNOWN_WORD_PREFIX_QUALITY = 0.03;
 
+/** Whether the entry is about the style itself, not about a beer, a dish or another style. */
+export function describesStyle({ kind }: SearchEntry): boolean {
+  return kind === 'styleName' || kind === 'attribute';
+}
+
+/** False for a beer's name of several words, whose "go" or "st" means nothing by itself. */
+function hasStandaloneWords({ spellings, entries }: PhraseDocument): boolean {
+  return (
+    spellings.length === 1 ||
+    entries.some((entry) => describesStyle(entry) || entry.kind === 'dish')
+  );
+}
+
 function matchDocuments(tokens: readonly Token[]): Map<PhraseDocument, DocumentMatch> {
   const matches = new Map<PhraseDocument, DocumentMatch>();
   const addMatches = (token: Token, quality: number, results: readonly DocumentResult[]) => {
@@ -43,11 +56,12 @@ function matchDocuments(tokens: readonly Token[]): Map<PhraseDocument, DocumentM
 
   for (const token of tokens) {
     const { spelling, terms } = token;
-    const isKnown = terms.length > 0;
-    addMatches(token, EXACT_QUALITY, findDocuments('spellings', [spelling]));
+    const exactResults = findDocuments('spellings', [spelling]);
+    addMatches(token, EXACT_QUALITY, exactResults);
     addMatches(token, SYNONYM_QUALITY, findDocuments('terms', terms));
-    if (token === tokens.at(-1) || (!isKnown && spelling.length >= 3)) {
-      const quality = isKnown ? KNOWN_WORD_PREFIX_QUALITY : PREFIX_QUALITY;
+    if (token === tokens.at(-1) || (terms.length === 0 && spelling.length >= 3)) {
+      const isCompleteWord = exactResults.some(({ document }) => hasStandaloneWords(document));
+      const quality = isCompleteWord ? KNOWN_WORD_PREFIX_QUALITY : PREFIX_QUALITY;
       addMatches(token, quality, findDocuments('spellings', [spelling], { prefix: true }));
     }
   }
@@ -60,10 +74,8 @@ function getCompleteness({ terms }: PhraseDocument, { matchedTerms }: DocumentMa
   return requiredTerms.filter((term) => matchedTerms.has(term)).length / requiredTerms.length;
 }
 
-/** Whether `hit` describes the style itself, as opposed to sharing a word with something near it. */
-export function isDirectHit({ entry, completeness }: Hit): boolean {
-  if (entry.kind === 'dish') return completeness === 1;
-  return entry.kind === 'styleName' || entry.kind === 'attribute';
+export function isPrefixOnlyHit({ qualityByToken }: Hit): boolean {
+  return [...qualityByToken.values()].every((quality) => quality <= PREFIX_QUALITY);
 }
 
 /** Attributes list their own synonyms; through terms, "English" would match Scotland's "British". */
@@ -88,15 +100,15 @@ export function findHits(tokens: readonly Token[]): Hit[] {
   // describes no style directly. Otherwise "belgian" would find American IPA through "Belgian IPA".
   const directTokens = new Set(
     hits
-      .filter(isDirectHit)
+      .filter((hit) => describesStyle(hit.entry))
       .flatMap(({ qualityByToken }) =>
         tokens.filter((token) => (qualityByToken.get(token) ?? 0) > KNOWN_WORD_PREFIX_QUALITY),
       ),
   );
   return hits.filter(
     (hit) =>
-      isDirectHit(hit) ||
-      hit.completeness === 1 ||
+      describesStyle(hit.entry) ||
+      (hit.completeness === 1 && !isPrefixOnlyHit(hit)) ||
       [...hit.qualityByToken.keys()].some((token) => !directTokens.has(token)),
   );
 }

@@ -1,5 +1,5 @@
 import type { Style } from '@/content/types';
-import { findHits, isDirectHit } from './findHits';
+import { describesStyle, findHits } from './findHits';
 import { splitLabelWords, tokenizeWords } from './lexicon';
 import { getSearchLexicon } from './searchIndex';
 
@@ -10,7 +10,7 @@ function findDescribedStyles(word: string): Style[] {
     (token) => token.terms.length > 0,
   );
   return findHits(knownTokens)
-    .filter(isDirectHit)
+    .filter((hit) => describesStyle(hit.entry))
     .map((hit) => hit.entry.style);
 }
 

@@ -1,6 +1,6 @@
 import { STYLES } from '@/content/styles';
 import type { Style } from '@/content/types';
-import { findHits, type Hit } from './findHits';
+import { describesStyle, findHits, isPrefixOnlyHit, type Hit } from './findHits';
 import type { Token } from './lexicon';
 import type { NamePattern } from './namePatterns';
 import { extractNegations } from './negations';
@@ -46,10 +46,7 @@ function scoreHits(hits: readonly Hit[], tokens: readonly Token[]): number {
 
 /** Whether the query contains the whole name of a beer, and that name includes all of `tokens`. */
 function hasWholeBeerName(hits: readonly Hit[], tokens: readonly Token[]): boolean {
-  return hits.some(
-    (hit) =>
-      hit.entry.kind === 'beerName' && hit.completeness === 1 && matchesAllTokens([hit], tokens),
-  );
+  return hits.some((hit) => hit.entry.kind === 'beerName' && isCompleteMatch(hit, tokens));
 }
 
 /** Ranks the style that `pattern` names, and the other styles that share that name. */
@@ -96,15 +93,36 @@ function selectPartialMatches(
   return plausibleCandidates.filter((_, index) => tokenCounts[index] === maxTokenCount);
 }
 
+function isCompleteMatch(hit: Hit, tokens: readonly Token[]): boolean {
+  return hit.completeness === 1 && matchesAllTokens([hit], tokens);
+}
+
+function groupHitsByStyle(hits: readonly Hit[]): Candidate[] {
+  return STYLES.map((style) => ({ style, hits: hits.filter((hit) => hit.entry.style === style) }));
+}
+
+/** Returns every style with its hits, best first. Part of a dish counts only as a last resort. */
+function createCandidates(tokens: readonly Token[]): Candidate[] {
+  const allHits = findHits(tokens);
+  const preferredHitLists = [
+    allHits.filter(
+      (hit) => hit.entry.kind !== 'dish' || (isCompleteMatch(hit, tokens) && !isPrefixOnlyHit(hit)),
+    ),
+    // Without beer names, or "blue cheese" would match Blue Moon together with goat cheese.
+    allHits.filter(({ entry }) => entry.kind === 'dish' || describesStyle(entry)),
+  ];
+  const candidates =
+    preferredHitLists
+      .map(groupHitsByStyle)
+      .find((group) => group.some(({ hits }) => matchesAllTokens(hits, tokens))) ??
+    groupHitsByStyle(allHits);
+  return sortDescending(candidates, ({ hits }) => scoreHits(hits, tokens));
+}
+
 function rankCandidates({ tokens, pattern, isOtherDrink }: ParsedQuery): Candidate[] {
   if (tokens.length === 0) return [];
 
-  const allHits = findHits(tokens);
-  const candidates = sortDescending(
-    STYLES.map((style) => ({ style, hits: allHits.filter((hit) => hit.entry.style === style) })),
-    ({ hits }) => scoreHits(hits, tokens),
-  );
-
+  const candidates = createCandidates(tokens);
   const fullMatches = candidates.filter(({ hits }) => matchesAllTokens(hits, tokens));
   if (fullMatches.length > 0) {
     return sortDescending(fullMatches, ({ style, hits }) => {

@@ -12,7 +12,7 @@ const CERTAIN_FIELD_COUNT = 4;
 /** Below more rows than this, a lone header word is data, such as a beer called "Pivo". */
 const MAX_ROWS_ABOVE_WEAK_HEADER = 2;
 
-export type CsvLayout = { delimiter: string; headerIndex: number; headers: string[] };
+type CsvLayout = { delimiter: string; headerIndex: number; headers: string[] };
 
 type Sample = { delimiter: string; records: string[][] };
 
