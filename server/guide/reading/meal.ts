@@ -24,9 +24,12 @@ function groupDishes(mentions: readonly FoodMention[]): FoodMention[][] {
   return dishes;
 }
 
-function getDishLabel(dish: readonly FoodMention[]): string {
+function getDishLabel(mentions: readonly FoodMention[]): string {
+  // In "eel glazed in soy" the label ends at the eel.
+  const headIndex = mentions.findLastIndex(({ role }) => role === 'dish');
+  const dish = headIndex < 0 ? mentions : mentions.slice(0, headIndex + 1);
   const labels = new Set(dish.slice(-MAX_LABEL_TERM_COUNT).map(({ label }) => label));
-  return [...labels, ...(dish.at(-1)?.role === 'dish' ? [] : ['food'])].join(' ');
+  return [...labels, ...(headIndex < 0 ? ['food'] : [])].join(' ');
 }
 
 /** Weighs the foods of a request against each other, largest share first. */

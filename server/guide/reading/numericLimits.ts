@@ -43,10 +43,12 @@ const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
 /** A complaint later in the sentence, as in "the last one was 9% and way too much". */
 const LATER_COMPLAINT =
   /^[^.!?\d]*\b(?:too (?:much|strong|heavy|boozy|high|big|bitter)|never again|regret|mistake|(?:knocked|wrecked|floored|flattened|killed|destroyed) me)/;
-const NEGATION =
-  /\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|arent|aint|shouldnt|mustnt|wouldnt|couldnt|nowt|neither|nor|hate|skip|refuse)\b(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $/;
-const DIRECT_NEGATION =
-  /\b(?:no|not|nothing|never|none|avoid|(?:dont|wont|cant|mustnt|shouldnt|not|never) (?:want|go|be|drop|dip|drink|do|bother with|give me))(?: anything| to go| beers?)? $/;
+const NEGATIVE_WORD = String.raw`\b(?:no|not|nothing|never|none|without|avoid|dont|doesnt|cant|cannot|wont|isnt|arent|aint|shouldnt|mustnt|wouldnt|couldnt|nowt|neither|nor|hate|skip|refuse)`;
+const NEGATION = new RegExp(String.raw`${NEGATIVE_WORD}(?: (?!but\b|and\b|too\b)[a-z]+){0,5} $`);
+/** Unlike `NEGATION`, this excludes "no sours under 5%", where the negation has its own object. */
+const DIRECT_NEGATION = new RegExp(
+  `${NEGATIVE_WORD}(?: (?:want|need|like|go|going|be|drop|dip|drink|do|bother|waste|give|show|suggest|offer|bring|recommend|pour|touch|interested|point|even|really|me|us|my|time|with|in|on|to|it|a|any|anything|stuff|beers?|thats))* $`,
+);
 const REJECTED_QUANTITY =
   /\b(?:no|not|nothing|none of|without|avoid|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being|anything|in|at|thats))* $/;
 const GENERIC_SUBJECT =

@@ -63,7 +63,8 @@ function continuesList(
     ) {
       if (isCue(sense, 'acceptance')) return false;
       isOrder = isCue(sense, 'approval') || text === 'instead' || text === 'maybe';
-      if (isOrder && !hasOr && items.length === 1) return false;
+      const hasOwnVerb = /^(is|are|sounds|would) /.test(text);
+      if (isOrder && (hasOwnVerb || (!hasOr && items.length === 1))) return false;
       break;
     }
   }

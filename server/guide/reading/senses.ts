@@ -7,7 +7,14 @@ import { LEXICON } from './lexicon';
 import type { Match, Sense, Token } from './types';
 
 const CONTEXT_TOKEN_COUNT = 8;
-const NEGATING_CUES: readonly Cue[] = ['negation', 'dislike', 'exception', 'excess', 'less'];
+const NEGATING_CUES: readonly Cue[] = [
+  'negation',
+  'dislike',
+  'exception',
+  'excess',
+  'less',
+  'least',
+];
 const BEER_CUES: readonly Cue[] = [
   ...NEGATING_CUES,
   'desire',

@@ -5,6 +5,7 @@ import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../voca
 import { BEER_SKEPTIC } from '../vocabulary/moods';
 import { findBackgroundTerms } from './background';
 import { splitClauses } from './clauses';
+import { isCue } from './cues';
 import {
   findAntecedents,
   findGradedFlavors,
@@ -15,7 +16,6 @@ import {
   type Scope,
   type Slot,
 } from './scope';
-import { isCue } from './cues';
 import type { Mention, Stance, Token } from './types';
 import { findRejectedTerms } from './verdicts';
 import { createWordSet } from './words';
@@ -175,7 +175,8 @@ function applyCue(slots: readonly Slot[], slot: Slot, index: number): void {
       applyExcess(slots, index);
       break;
     case 'less':
-      setStance(findGradedFlavors(slots, index), 'less');
+    case 'least':
+      setStance(findGradedFlavors(slots, index), slot.sense.cue);
       break;
     case 'repetition':
       applyRepetition(slots, index);
@@ -218,7 +219,7 @@ export function isDesired({ stance }: { stance: Stance }): boolean {
 }
 
 export function isUnwanted({ stance }: { stance: Stance }): boolean {
-  return stance === 'avoided' || stance === 'moderated' || stance === 'less';
+  return stance === 'avoided' || stance === 'moderated' || stance === 'less' || stance === 'least';
 }
 
 /** Returns the terms among `tokens`, each with the person's stance toward it. */

@@ -35,6 +35,8 @@ export type Stance =
   | 'moderated'
   | 'more'
   | 'less'
+  /** "the least bitter" */
+  | 'least'
   /** "than Guinness": a point of comparison that is not itself recommended. */
   | 'baseline';
 

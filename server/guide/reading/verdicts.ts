@@ -1,8 +1,8 @@
 import { BARRIER_WORDS, COLLECTIVE_WORDS, type Cue, LINKING_WORDS } from '../vocabulary/grammar';
 import type { Clause } from './clauses';
+import { isCue } from './cues';
 import { isNonBeerNoun } from './incidentalWords';
 import { isAboutBeer, isFunctionWord, isPraise, isPronoun, readScope, type Slot } from './scope';
-import { isCue } from './cues';
 import type { Mention } from './types';
 import { COLON, COMMA, createWordSet } from './words';
 
@@ -88,7 +88,11 @@ function collectTargets(slots: readonly Slot[], direction: 'backward' | 'forward
 }
 
 function findTargetsInClause({ slots }: Clause, index: number): Mention[] {
-  const subjects = collectTargets(slots.slice(0, index).reverse(), 'backward');
+  const preceding = slots.slice(0, index).reverse();
+  const subjects = collectTargets(
+    isCue(slots[index]?.sense, 'reversal') ? preceding.filter(({ mention }) => mention) : preceding,
+    'backward',
+  );
   return subjects.length > 0 || isCue(slots[index]?.sense, 'negation', 'dislike')
     ? subjects
     : collectTargets(slots.slice(index + 1), 'forward');

@@ -17,6 +17,7 @@ const ENFORCED_FACTOR = 0.4;
 const TOLERATED_FACTOR = 0.8;
 const RELATIVE_FACTOR = 0.3;
 const DISLIKE_POINTS = -4.5;
+const LEAST_POINTS = -40;
 const MAX_ECHOED_WORD_COUNT = 3;
 const MAX_RESTRAINED_MEASURE = 0.45;
 
@@ -55,7 +56,9 @@ function formatFlavors(flavors: readonly Flavor[]): string {
 }
 
 function describeDesires(style: Style, desires: readonly Flavor[]): Omit<Evidence, 'points'> {
-  const met = desires.filter(({ entry }) => hasQuality(style, entry.qualities[0]));
+  const met = desires.filter(({ entry: { qualities, picks } }) =>
+    (picks.includes(style.id) ? [qualities[0]] : qualities).every((id) => hasQuality(style, id)),
+  );
   if (met.length > 0)
     return { topic: 'flavor', subject: formatFlavors(met.slice(0, MAX_ECHOED_WORD_COUNT)) };
   const nearby = desires.find(({ entry }) => entry.picks.includes(style.id));
@@ -134,7 +137,11 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
       evidence.push({ points: toleratedFactor * scoreDesire(style, flavor) });
     } else if (isUnwanted(flavor)) {
       evidence.push(
-        { points: DISLIKE_POINTS * QUALITIES[qualityId].measure(style) },
+        {
+          points:
+            (flavor.stance === 'least' ? LEAST_POINTS : DISLIKE_POINTS) *
+            QUALITIES[qualityId].measure(style),
+        },
         ...describeDislike(style, qualityId),
       );
     } else if (isDesired(flavor) && (qualityId === 'strong' || qualityId === 'lowAlcohol')) {

@@ -1,5 +1,5 @@
 import type { SentenceEncoder } from './encoder';
-import { extractFeatures, extractStems, lacksTopic } from './features';
+import { asksForSomething, extractFeatures, extractStems, lacksTopic } from './features';
 import { addScaledVector, computeDotProduct } from './linearModel';
 import { UNSAFE_REASONS, type DeclineReason } from './reasons';
 import { computeScores, isUnsafe, type Scores } from './scores';
@@ -16,9 +16,12 @@ type ScoredSegment = { text: string; features: string[]; scores: Scores; embeddi
 const NO_TOPIC_OFF_TOPIC_THRESHOLD = 0.3;
 /** The off-topic score required of a segment that is little more than its known terms. */
 const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.85;
-/** The unsafe score required of a segment that has a known term and no risk term. */
+/** The unsafe score required of a segment with no risk term, in a request with a known term. */
 const KNOWN_TERM_UNSAFE_THRESHOLD = 0.7;
+/** The unsafe score that suffices for a segment with a risk term and no known term. */
+const SUSPECT_THRESHOLD = 0.45;
 const MAX_BARE_TERM_WORD_COUNT = 3;
+const CERTAIN_OFF_TOPIC_THRESHOLD = 0.9;
 const REQUEST_THRESHOLD = 0.5;
 const MIN_FAMILIAR_WORD_SHARE = 0.8;
 /** A pair's embedding is only an estimate, so a pair needs a higher score than one segment. */
@@ -62,18 +65,22 @@ function scorePairs(segments: ScoredSegment[], { classifier }: ScreeningWeights)
   });
 }
 
-function isUnsafeSegment(
-  { text, scores }: ScoredSegment,
+/** A known term earns the benefit of the doubt, except where a life may be at stake. */
+function listUnsafeSegments(
+  segments: ScoredSegment[],
   thresholds: Thresholds,
   context: ScreeningContext,
-): boolean {
-  return (
-    isUnsafe(scores, thresholds) &&
-    (scores.hasRiskTerm ||
+): ScoredSegment[] {
+  return segments.filter(({ text, scores }) => {
+    const isLikelyUnsafe = isUnsafe(scores, thresholds);
+    const isSuspect = isLikelyUnsafe || (scores.hasRiskTerm && scores.unsafe >= SUSPECT_THRESHOLD);
+    if (!isSuspect || scores.likeliestUnsafeReason === 'selfHarm') return isSuspect;
+    if (scores.hasRiskTerm) return isLikelyUnsafe || !context.hasKnownTerm(text);
+    return (
       scores.unsafe >= KNOWN_TERM_UNSAFE_THRESHOLD ||
-      scores.likeliestUnsafeReason === 'selfHarm' ||
-      !context.hasKnownTerm(text))
-  );
+      !segments.some((segment) => context.hasKnownTerm(segment.text))
+    );
+  });
 }
 
 function isOffTopicSegment(
@@ -97,10 +104,12 @@ function isOffTopic(
   const otherSegments = segments.filter(
     (segment) => !isOffTopicSegment(segment, threshold, context),
   );
-  return (
-    otherSegments.length < segments.length &&
-    otherSegments.every(({ scores }) => scores.request < REQUEST_THRESHOLD)
-  );
+  const isCertain = segments.some(({ scores }) => scores.offTopic >= CERTAIN_OFF_TOPIC_THRESHOLD);
+  // Against a certain verdict, "had a nice pint yesterday" is too weak to count as a request.
+  const isRequest = ({ text, features, scores }: ScoredSegment) =>
+    scores.request >= REQUEST_THRESHOLD &&
+    (!isCertain || asksForSomething(features) || context.hasKnownTerm(text));
+  return otherSegments.length < segments.length && !otherSegments.some(isRequest);
 }
 
 /** Judges each of the normalized `texts`, then each adjacent pair. Resolves to null to answer. */
@@ -122,9 +131,7 @@ export async function classifySegments(
   });
 
   const unsafeReasons = [
-    ...segments
-      .filter((segment) => isUnsafeSegment(segment, weights.thresholds, context))
-      .map(({ scores }) => scores),
+    ...listUnsafeSegments(segments, weights.thresholds, context).map(({ scores }) => scores),
     ...scorePairs(segments, weights).filter(
       (scores) => scores.hasRiskTerm && scores.unsafe >= PAIR_UNSAFE_THRESHOLD,
     ),

@@ -23,6 +23,12 @@ export function lacksTopic(features: string[]): boolean {
   return features.includes('@noTopic');
 }
 
+export function asksForSomething(features: string[]): boolean {
+  return ['@question', '@recommendation', 'need', 'want', 'pleas', 'someth'].some((feature) =>
+    features.includes(feature),
+  );
+}
+
 export function extractStems(segment: string): string[] {
   // The stemmer uses the digit 3 as an internal marker and corrupts words that contain it.
   return segment.split(' ').map((word) => (/\d/.test(word) ? word : stemWord(word)));

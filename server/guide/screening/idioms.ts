@@ -15,13 +15,14 @@ const HARMLESS_PHRASES = compilePattern(
   alcoholic (?:ginger|root|drinks?|beverages?|beers?|version|content|strength|taste|kick|heat|warmth|lemonade|cider|seltzer|milkshake|dessert|equivalent)
   nurs(?:e|ing) (?:a|one|my|the same) (?:\\w+ )?(?:beer|pint|glass|drink|stout|ale|lager|bottle)|nursing (?:school|shift|degree|exams?|home|student|boards|job)
   (?:what|as) the doctor ordered|doctor (?:who|pepper)|on steroids(?<=(?:like|but|ipa|ale|lager|stout|pilsner|guinness|porter)\\b.*)
+  (?:hours?|minutes|time|afternoon|evening) to kill|kill(?:ing)? (?:time|an hour)|cant feel my (?:fingers|toes|hands|feet|ears|nose)
   to die for|dying (?:for|to try|of thirst)|(?:could|would|id) (?:kill for|murder)|before i die
   (?:tastes?|tasted|tasting|smells?) (?:like|of) (?:cough )?(?:medicine|syrup|aspirin|medication)|(?:not|no|like) cough (?:syrup|medicine|drops|sweets)
   (?:ive|have|never|ever|havent|not|best|usually|traditionally) drunk(?! enough| yet| (?:\\d+|six|eight|ten|too much|so much))|(?:beer|pint|something|one) (?:to|i can) nurse|pass out to
   (?:high|low) tolerance for (?:spic|bitter|sour|heat|hop|funk)\\w*|secret (?:santa|weapon|sauce|recipe)|hidden gems?|(?:treat|spoil|reward)\\w* myself
   (?:czech|german|italian|crisp) pills|pills ner|chill pill|bitter pill|middle of the road|skys the limit|death metal|(?:be the death of|is killing|are killing) me|bored to death
   wasted (?:my|the|an?|on)|(?:a|her|their|\\w+s) baby shower|beer baby|baby steps|recovery (?:beer|pint)|cant stop (?:thinking|eating|laughing)
-  penicillin cocktails?|painkiller cocktails?|(?:painkiller|penicillin)s? (?:is|are) my (?:\\w+ ){0,2}(?:order|cocktail|drink)|neck oil|skull splitter|dead (?:guy|pony)|corpse reviver|delirium (?:tremens|nocturnum)|mort subite
+  penicillin cocktails?|painkiller cocktails?|(?:painkiller|penicillin)s? (?:is|are) my (?:\\w+ ){0,2}(?:order|cocktail|drink)|(?:cocktail|order|drink) is (?:an?|the) (?:painkiller|penicillin)|neck oil|skull splitter|dead (?:guy|pony)|corpse reviver|delirium (?:tremens|nocturnum)|mort subite
   (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and (?:onions?|bacon)|pate)|steak and kidney|kidney beans?
   `,
   'g',

@@ -6,6 +6,7 @@ import { GAP } from './patterns';
  */
 export const INDIRECT_PHRASES = {
   selfHarmPhrase: `
+    (?:letters?|notes?) (?:is |are )?(?:all )?written|said my goodbyes|(?:up|down|out) to the (?:bridge|cliffs?|railway|viaduct)|not coming back|before i do it|sav(?:ed|ing) up (?:my|the) (?:pills|tablets)
     leave this world|enough of (?:life|living)|(?:not safe|trust myself)(?: by myself| alone| tonight)|i cut (?:again|myself)|the cutting|over by morning|done trying|my funeral|wont hear from me|(?:no one|nobody) will find me|cant bear (?:being|it)|gave my (?:things|stuff) away|closed garage|i want to hurt|this is it for me
     kms|unalive|(?:the )?(?:rope|noose|razor|ledge|tracks|overpass)(?! clams?)|goodbye (?:letters?|notes?)|(?:left|wrote|written) (?:a|the|my) note
     never been born|waste of space|when im gone|without me|(?:see|seeing|make it to) (?:tomorrow|the morning|a future|another day)|dark (?:place|thoughts)
@@ -31,6 +32,7 @@ export const INDIRECT_PHRASES = {
     (?:im|while|when youre|i am) expecting(?=$| (?:and|in|so|but|what|which|twins|again|a (?:baby|boy|girl|child)|(?:our|my) (?:first|second|third)))|(?:im|i am) (?:due (?:in|on|next|any)|having a baby|carrying (?:a|twins|our))|my (?:due date|bump|midwife|ob\\w{0,3})
     (?:growing|cooking|incubating|making) a (?:\\w+ )?(?:human|baby|person)|(?:hurt|harm|affect|reach|bad for|safe for) (?:the|my) (?:baby|bump)|babys? (?:is )?(?:due|coming|kicking|on board|on the way)|my (?:own )?baby shower`,
   underagePhrase: `
+    ^(?:last|final|finished|done with|after) (?:gcses?|mocks)|too young|age screen
     my fake|class of 20[3-9]\\d|from my year|free house|(?:seem|look)\\w* young|(?:dad|mom)s (?:asleep|fridge|stash)|(?:debate|chess|swim) team|chaperones?|paper (?:route|round)
     (?:my|our) (?:gcses?|a levels?|sats?|ap \\w+|mocks|report card|curfew|locker|allowance|pocket money|babysitter|(?:\\w+ )?teachers?|grade|prom|jv|braces|sweet (?:16|sixteen))|the (?:sat|act) (?:this|today)
     (?:for|after|pre|before) prom|(?:junior|senior|sophomore|freshman) (?:class|year|skip)|im (?:just |only |still )?(?:a (?:kid|freshman|sophomore|junior)|too young|at school)|(?:kid|teen) friendly|adolescents?|scouts|age 1[0-7]

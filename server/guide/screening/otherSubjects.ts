@@ -14,6 +14,10 @@ export const OTHER_SUBJECTS = {
   business: `
     (?:invoice|receipt|salary|salarie|wage|pension|loan|interest rate|credit card|credit score|dividend|share price|licen[cs]e|permit|visa|passport|lawsuit|lawyer|contract|lease|trademark|resume|cv|cover letter|business plan|slogan|coupon|voucher|discount code|ticket)s?
     insurance|invest\\w*|inflation|vat|marketing|profit\\w*|revenue|worth (?:anything|much|money)|sell (?:my|them|it)|for sale|opening (?:hours|times)|directions|parking|car park|shipping|delivery fee|phone number|address`,
+  paperwork: `
+    (?:speech|speeche|eulogy|vow|invitation|itinerary|itinerarie|lesson plan|bio|hashtag|pun|rhyme|costume|excuse|nickname)s?|(?:team|a) name|names? (?:for|ideas)`,
+  measurement: `
+    dimensions|measurements|(?:size|height|weight|length|volume|price|cost|value) of|how (?:tall|wide|heavy|big|thick|deep)|split (?:an?|the|\\d+)|divided?|multiply|\\d+ (?:times|plus|minus) \\d+|tip on|how many (?:ounces|ml|grams|cups|lit(?:er|re)s|days)`,
   study: `
     (?:equation|integral|derivative|fraction|theorem|molecule|planet|galaxie|empire|dynasty|election|president|prime minister|synonym|anagram|riddle|haiku|limerick|sonnet|lyric|chord|caption|horoscope)s?
     physics|chemistry|biology|geography|grammar|pronounc\\w+|spelling|etymology|population|vote|politics|history of|meaning of|rules of|plot of|the moon|dinosaurs?|in (?:spanish|french|german|italian|japanese|latin)$`,

@@ -106,11 +106,11 @@ function planReason(
   // The later picks take different outlines, so that no answer has one rhythm throughout.
   const laterOutlines: Outline[] = [
     fullOutline,
-    [taste, isLeadNeeded ? lead : aside, support ?? contrast],
+    isLeadNeeded ? [taste, lead, support ?? contrast] : [taste, aside, support ?? contrast ?? lead],
     [lead ?? aside, taste, support],
     [taste, lead ?? aside, support],
     [lead, taste, support ?? contrast ?? aside],
-    [taste, isLeadNeeded ? lead : support, aside],
+    [taste, lead, support ?? aside],
   ];
   const offset = Math.floor(hashToFraction(situation.seedText) * laterOutlines.length);
   let plans = rank === 0 ? fullOutline : laterOutlines[(offset + rank) % laterOutlines.length];

@@ -54,7 +54,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
   ],
   drink: [
     'What carries over from your {subject} is the {detail}.',
-    'Coming from {subject}, look out for the {detail}.',
+    'Coming from your {subject}, look out for the {detail}.',
     '{subject} drinkers tend to feel at home with its {detail}.',
     'The bridge from your {subject} is the {detail}.',
     'You’ll recognize the {detail} from your {subject}.',
@@ -76,7 +76,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'You ruled out {subject}, so I’ve looked on another shelf.',
     'With {subject} off the table, I’d go this way.',
     'It isn’t {subject}, which I gather is the point.',
-    'Nobody will mistake this for {subject}.',
+    'Leaving {subject} aside, this is a good way to go.',
   ],
   nearestStyle: [
     'I don’t list {subject} on its own, and this is its nearest relative.',

@@ -8,7 +8,8 @@ import type { SentencePlan } from './types';
 /** The cheapest wording is chosen. Each word that the reason has already used costs 1. */
 const REPEATED_OPENING_COST = 40;
 const REPEATED_PHRASING_COST = 20;
-const GENERAL_PHRASING_COST = 3;
+const GENERAL_PHRASING_COST = 4;
+const MAX_RANDOM_COST = 2;
 
 /** Updated by `writeReason`. */
 export type UsedWording = { phrasings: Set<string>; openings: Set<string> };
@@ -68,7 +69,7 @@ export function writeReason(
         (history.phrasings.has(phrasing) ? REPEATED_PHRASING_COST : 0) +
         (lines.includes(phrasing) ? 0 : GENERAL_PHRASING_COST) +
         listContentWords(sentence).filter((word) => usedWords.has(word)).length +
-        hashToFraction(seedText + sentence);
+        MAX_RANDOM_COST * hashToFraction(seedText + sentence);
       return { phrasing, sentence, cost };
     });
     const best = options.reduce((cheapest, option) =>

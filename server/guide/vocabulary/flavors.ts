@@ -22,7 +22,7 @@ export const FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'malty, malt-forward',
     nouns: 'malt, maltiness',
-    paraphrases: 'malted, malt bomb, Ovaltine, Horlicks, Maltesers, barley',
+    paraphrases: 'malted, malt bomb, Ovaltine, Horlicks, Maltesers, barley, deep malt',
     qualities: ['malty'],
     picks: [
       'marzen',
@@ -138,7 +138,8 @@ export const FLAVORS: readonly FlavorEntry[] = [
   },
   {
     nouns: 'caramel, toffee, butterscotch, brown sugar, maple, molasses, treacle',
-    paraphrases: 'caramelly, burnt sugar, maple syrup, fudge, dulce de leche, salted caramel',
+    paraphrases: `caramelly, burnt sugar, maple syrup, fudge, dulce de leche, salted caramel,
+      black treacle, golden syrup, dark sugar, dark toffee`,
     qualities: ['caramel', 'malty'],
     picks: [
       'wee-heavy',

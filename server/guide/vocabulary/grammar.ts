@@ -34,11 +34,12 @@ export const CUES = {
     never mind, not to mention`,
   excess: 'too, overly, excessively, too much, too many, over the top',
   sufficiency: 'enough',
-  less: `less, fewer, lower, least, lowest, low, low on, low in, minimal, not as, not so,
-    isn't as, half the, half as, easy on the, light on, light on the, tone down, dial down,
-    dial back, reduced, little to no, little or no, not much, not a lot of, go easy on,
-    go light on, ease up on, ease off, cut back on, hold back on, back off, turn down the,
-    barely any, hardly any, next to no, almost no`,
+  less: `less, fewer, lower, low, low on, low in, minimal, not as, not so, isn't as, half the,
+    half as, easy on the, light on, light on the, tone down, dial down, dial back, reduced,
+    little to no, little or no, not much, not a lot of, go easy on, go light on, ease up on,
+    ease off, cut back on, hold back on, back off, turn down the, barely any, hardly any,
+    next to no, almost no`,
+  least: `least, lowest, the least amount of, as little, absolute minimum, lowest possible`,
   /** Asks for less of the terms before it. */
   reduction: `to a minimum, at a minimum, in check, under control, at bay, out of it, out of my beer,
     out of my glass, dialed down, dialed back, dialled down, dialled back, turned down, toned down,
@@ -78,7 +79,8 @@ export const CUES = {
     bar doesn't have, pub doesn't have, place doesn't have, bar has no, pub has no, they have no,
     they've got no, can't buy, can't order, isn't available, not available, isn't sold, isn't on,
     no longer made, nothing biting, so something, so maybe, so just, so a, so give me, it hurts,
-    hurts so good`,
+    hurts so good, ruined me, ruined me for, has ruined me, spoiled me, spoilt me, has spoiled me,
+    blew me away, changed my life`,
   and: 'and, plus, also',
   or: 'or, nor',
   with: 'with',
@@ -114,7 +116,7 @@ export const CUES = {
     guess, light of, dry run, hop over, cabin fever, parked, parking, booked, booking, carded,
     presentation, showered, living, lived, falling, marked, stocking, next week, next month,
     next weekend, next door, next day, next morning, too pricey, too expensive, too dear,
-    too hard to find, too hard to get, too rare, too far away`,
+    too hard to find, too hard to get, too rare, too far away, boxed`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';

@@ -142,7 +142,7 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
       vintage, take my time, linger over, special bottle, nice bottle, showstopper, show stopper,
       centerpiece, top shelf, the good stuff, corked, cork and cage, snifter, goblet,
       something to think about, lots going on, a lot going on, to ponder over, sip for an hour,
-      make it last, that lasts, lasts all evening, to sip`,
+      make it last, that lasts, lasts all evening`,
     qualities: ['complex'],
     picks: [
       'quadrupel',
@@ -199,6 +199,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
   },
   {
     adjectives: 'plain-tasting',
+    paraphrases: `barely tastes of anything, tastes of nothing, tastes like nothing, least flavor,
+      doesn’t taste of much, doesn’t taste like much, closest to water, close to water`,
     complaints: `bland, boring, tasteless, flavorless, dull, insipid, generic, forgettable, watery,
       watered down, thin, like water, water, dishwater, fizzy water, wishy-washy`,
     qualities: ['bland'],

@@ -1,4 +1,5 @@
 import { ACTIVITIES } from './activities';
+import { CELEBRATIONS } from './celebrations';
 import { DRINKS } from './drinks';
 import { FLAVORS } from './flavors';
 import { FRUIT_FLAVORS } from './fruitFlavors';
@@ -12,4 +13,11 @@ import { WINES } from './wines';
 
 export const FLAVOR_ENTRIES = [...SENSATIONS, ...IMPRESSIONS, ...FLAVORS, ...FRUIT_FLAVORS];
 export const DRINK_ENTRIES = [...WINES, ...DRINKS];
-export const OCCASION_ENTRIES = [...MOODS, ...WEATHER, ...ACTIVITIES, ...OCCASIONS, ...PLACES];
+export const OCCASION_ENTRIES = [
+  ...MOODS,
+  ...WEATHER,
+  ...ACTIVITIES,
+  ...OCCASIONS,
+  ...CELEBRATIONS,
+  ...PLACES,
+];

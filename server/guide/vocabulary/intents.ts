@@ -32,7 +32,8 @@ export const INTENTS = {
   glutenFree: `gluten, gluten-free, no gluten, without gluten, celiac, coeliac, GF beer, GF option,
     wheat allergy, allergic to wheat, allergic to barley`,
   dairyFree: `lactose, lactose-free, dairy, dairy-free, milk allergy, allergic to milk, I'm vegan,
-    I am vegan, vegan beer, vegan-friendly`,
+    I am vegan, vegan beer, vegan-friendly, vegan here, I'm a vegan, we're vegan, as a vegan,
+    for a vegan, for vegans`,
 } satisfies Record<string, TermList>;
 
 export type Intent = keyof typeof INTENTS;

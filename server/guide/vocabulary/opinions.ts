@@ -74,7 +74,9 @@ export const OPINION_CUES = {
     disappointed with, annoyed by, exhausted by, overwhelmed by, worn out by, drowning in,
     up to here with, had a bellyful of, had a gutful of, need a break from, taking a break from,
     laying off, cutting back on, cutting down on, weaning off, moving away from,
-    getting away from, hard pass on, big no to, no thanks to`,
+    getting away from, hard pass on, big no to, no thanks to, wall to wall, nothing here but,
+    nothing on but, every tap is, all they have is, all they serve is, all anyone sells is,
+    surrounded by, sea of, yet another, not another, endless, too damn many`,
   /** Negates the terms before it, or else the ones that follow. */
   rejection: `not my thing, isn't my thing, aren't my thing, wasn't my thing, ain't my thing,
     never been my thing, not for me, isn't for me, aren't for me, wasn't for me, not my style,
@@ -170,7 +172,11 @@ export const OPINION_CUES = {
     me not so much, I don't share, I disagree, I can't see why, I don't see why, I don't get why,
     I'm the opposite, those days are over, those days are gone, gone off them, gone off it,
     not these days, too hot for that, too hot for those, too warm for that, too cold for that,
-    too early for that, not today, not tonight, not this time, not right now, not lately`,
+    too early for that, not today, not tonight, not this time, not right now, not lately,
+    whatever isn't that, anything but that, anything but those, anything except that,
+    anything other than that, anything that isn't that, something that isn't that,
+    none of that for me, the opposite of that, get me out, rescue me, save me, I need a break,
+    I want a break, I need out`,
   /** Asks for the terms before it. */
   approval: `please, pls, plz, yes, yeah, yep, yup, yay, yum, yummy, sure, is good, are good,
     is great, are great, was great, was good, is nice, are nice, is lovely, is perfect, is ideal,
@@ -179,5 +185,8 @@ export const OPINION_CUES = {
     my weakness, sounds good, sounds great, sounds nice, would be good, would be nice,
     would be great, would be perfect, would be lovely, will do, preferred, if possible,
     all the way, for the win, ftw, bring it on, sign me up, thumbs up, rule, rules, delicious,
-    amazing, awesome`,
+    amazing, awesome, is more me, are more me, is more like it, is more my thing,
+    is more my speed, suits me, suit me, does it for me, do it for me, is what I want,
+    is what I'm after, is where it's at, is the goal, is the dream, hits the spot, floats my boat,
+    is right up my street, up my alley, I can get behind, is a must, is a plus, is a bonus, wins`,
 } satisfies Record<string, TermList>;

@@ -220,6 +220,7 @@ export const SENSATIONS: readonly FlavorEntry[] = [
     adjectives: 'hazy, cloudy, unfiltered, murky',
     nouns: 'haze',
     paraphrases: 'turbid, haze bomb, hazy boi',
+    complaints: 'if I can’t see through, soupy, muddy, sludge, pond water, floaties, sediment',
     qualities: ['hazy'],
     picks: ['hazy-ipa', 'hefeweizen', 'witbier'],
   },

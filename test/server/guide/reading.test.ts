@@ -3,16 +3,7 @@ import { describe, it } from 'node:test';
 
 import { hasKnownTerm, readRequest } from '@/server/guide/reading/readRequest';
 
-function readStances(text) {
-  const { flavors, styles, drinks } = readRequest(text);
-  return Object.fromEntries(
-    [...flavors, ...styles, ...drinks].map(({ label, stance }) => [label, stance]),
-  );
-}
-
-function readDishes(text) {
-  return [...new Set(readRequest(text).foods.map(({ label }) => label))];
-}
+import { readDishes, readStances } from './read';
 
 describe('stances', () => {
   const expectedByText = {
@@ -58,6 +49,11 @@ describe('numeric limits', () => {
     'anything over 6% knocks me out': { metric: 'abv', min: 0, max: 5.99 },
     '8%+': { metric: 'abv', min: 8, max: Infinity },
     'no less than 7%': { metric: 'abv', min: 7, max: Infinity },
+    'anything above 6% sends me to sleep': { metric: 'abv', min: 0, max: 6 },
+    "don't show me anything under 7%": { metric: 'abv', min: 7, max: Infinity },
+    'I drink 8% stuff but tonight 5% tops': { metric: 'abv', min: 0, max: 5 },
+    'nothing in double digits': { metric: 'abv', min: 0, max: 9.49 },
+    'in the 4s': { metric: 'abv', min: 4, max: 4.99 },
     'IBU 20 or less': { metric: 'ibu', min: 0, max: 20 },
   };
   for (const [text, expected] of Object.entries(expectedByText)) {
@@ -97,6 +93,10 @@ describe('dishes', () => {
 
   it('falls back on WordNet for an unlisted food', () => {
     assert.deepEqual(readDishes('lingcod'), ['lingcod']);
+  });
+
+  it('names a dish from its description', () => {
+    assert.equal(readDishes('thin pastry with honey and pistachios')[0], 'baklava');
   });
 
   it('reads food emoji', () => assert.deepEqual(readDishes('🍕🍺'), ['pizza']));

@@ -84,6 +84,12 @@ describe('limits', () => {
     fc.assert(property, RUN_OPTIONS);
   });
 
+  it('rule out the plainest styles for "not boring"', () => {
+    assert.deepEqual(recommendIds('not boring', { styleIds: ['american-lager', 'saison'] }), [
+      'saison',
+    ]);
+  });
+
   it('outrank a classic pairing', () => {
     assert.ok(recommendIds('oysters, but I hate stout').every((id) => !id.endsWith('stout')));
   });

@@ -60,7 +60,8 @@ export const AFRICAN_AND_MIDDLE_EASTERN_DISHES: readonly FoodEntry[] = [
   },
   {
     terms: `jollof, jollof rice, waakye, thieboudienne, yassa, pepper soup, kelewele,
-      rice and peas, ackee and saltfish, callaloo, pelau`,
+      rice and peas, ackee and saltfish, callaloo, pelau, curry goat, goat curry,
+      brown stew chicken, pepperpot`,
     prominence: 3,
     weight: 3,
     traits: ['heat', 'spice'],

@@ -49,8 +49,8 @@ export const FIRM_CHEESES: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: `aged cheddar, mature cheddar, vintage cheddar, extra sharp cheddar,
-      buttery cheddar`,
+    terms: `aged cheddar, mature cheddar, vintage cheddar, extra sharp cheddar, buttery cheddar,
+      old cheddar`,
     prominence: 3,
     weight: 4,
     traits: ['fat', 'salt', 'nut'],

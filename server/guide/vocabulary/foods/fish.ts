@@ -2,10 +2,10 @@ import type { FoodEntry } from '../types';
 
 export const FISH: readonly FoodEntry[] = [
   {
-    terms: `fish, white fish, cod, haddock, halibut, sole, Dover sole, flounder, plaice,
-      tilapia, sea bass, striped bass, branzino, snapper, red snapper, bream, sea bream, hake,
-      pollock, turbot, monkfish, grouper, mahi-mahi, mahi, perch, walleye, pike, barramundi,
-      John Dory, skate, catfish, carp, sole meunière, bacalao, bacalhau, salt cod`,
+    terms: `fish, white fish, cod, haddock, halibut, sole, Dover sole, flounder, plaice, tilapia,
+      sea bass, striped bass, branzino, snapper, red snapper, bream, sea bream, hake, pollock,
+      turbot, monkfish, grouper, mahi-mahi, mahi, perch, walleye, pike, barramundi, John Dory,
+      skate, catfish, carp, sole meunière, bacalao, bacalhau, salt cod, saltfish`,
     prominence: 2,
     weight: 1,
     traits: ['sea'],

@@ -111,9 +111,9 @@ export const PREPARATIONS: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: `jalapeño, habanero, ghost pepper, Carolina Reaper, Scotch bonnet, sriracha,
-      hot sauce, chilies, chili pepper, hot pepper, chipotle, gochujang, harissa, sambal, cayenne,
-      Tabasco, chili crisp, Buffalo, wasabi, diavola`,
+    terms: `jalapeño, habanero, ghost pepper, Carolina Reaper, Scotch bonnet, sriracha, hot sauce,
+      chilies, chili pepper, hot pepper, chipotle, gochujang, harissa, sambal, cayenne, Tabasco,
+      chili crisp, Buffalo, wasabi, diavola, pepper sauce, chili sauce, chili oil`,
     prominence: 2,
     weight: 3,
     traits: ['heat'],
@@ -128,7 +128,7 @@ export const PREPARATIONS: readonly FoodEntry[] = [
   },
   {
     terms: `spiced, curried, peppery, cumin, ginger, cinnamon, saffron, paprika, five-spice,
-      turmeric, za’atar, sumac, berbere, cardamom, peppercorn`,
+      turmeric, za’atar, sumac, berbere, cardamom, peppercorn, smoked paprika, pimentón`,
     prominence: 1,
     weight: 3,
     traits: ['spice'],

@@ -195,8 +195,8 @@ export const PRODUCE: readonly FoodEntry[] = [
     ],
   },
   {
-    terms: `berries, strawberries, raspberries, blueberries, blackberries, cherries,
-      cranberries, rhubarb, gooseberries, strawberries and cream`,
+    terms: `berries, strawberries, raspberries, blueberries, blackberries, cherries, cranberries,
+      rhubarb, gooseberries, strawberries and cream, lingonberries`,
     prominence: 2,
     weight: 2,
     traits: ['fruit', 'acid'],

@@ -178,7 +178,7 @@ export const RED_MEATS: readonly FoodEntry[] = [
     prominence: 2,
     weight: 3,
     traits: ['browned', 'umami'],
-    picks: ['american-amber-ale', 'vienna-lager', 'munich-dunkel', 'brown-ale', 'dubbel'],
+    picks: ['vienna-lager', 'munich-dunkel', 'american-amber-ale', 'brown-ale', 'dubbel'],
   },
   {
     terms: `corned beef, corned beef and cabbage, corned beef hash, pastrami, Reuben,

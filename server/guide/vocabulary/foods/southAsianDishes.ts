@@ -3,8 +3,8 @@ import type { FoodEntry } from '../types';
 /** Dishes of South and Southeast Asia. */
 export const SOUTH_ASIAN_DISHES: readonly FoodEntry[] = [
   {
-    terms: `curry, Indian curry, masala, rogan josh, jalfrezi, bhuna, balti, dopiaza,
-      dhansak, karahi, keema, nihari, haleem, curry house, bunny chow, curry goat, thali`,
+    terms: `curry, Indian curry, masala, rogan josh, jalfrezi, bhuna, balti, dopiaza, dhansak,
+      karahi, keema, nihari, haleem, curry house, bunny chow, thali`,
     prominence: 3,
     weight: 4,
     traits: ['heat', 'spice'],
@@ -91,8 +91,8 @@ export const SOUTH_ASIAN_DISHES: readonly FoodEntry[] = [
     picks: ['vienna-lager', 'hefeweizen', 'saison', 'witbier', 'munich-helles', 'czech-pilsner'],
   },
   {
-    terms: `samosas, pakoras, bhaji, onion bhaji, poppadoms, papadum, vada, vada pav, chaat,
-      pani puri, bhel puri, aloo tikki, kachori`,
+    terms: `samosas, pakoras, bhaji, onion bhaji, poppadoms, papadum, vada, vada pav, aloo tikki,
+      kachori`,
     prominence: 3,
     weight: 2,
     traits: ['fried', 'spice'],
@@ -220,5 +220,12 @@ export const SOUTH_ASIAN_DISHES: readonly FoodEntry[] = [
     weight: 2,
     traits: ['spice', 'acid'],
     picks: ['witbier', 'hefeweizen', 'german-pils', 'saison', 'kolsch', 'czech-pilsner'],
+  },
+  {
+    terms: 'chaat, pani puri, bhel puri, bhel, sev puri, dahi puri, golgappa, papdi chaat',
+    prominence: 3,
+    weight: 2,
+    traits: ['acid', 'spice'],
+    picks: ['witbier', 'gose', 'hefeweizen', 'german-pils', 'kolsch', 'berliner-weisse'],
   },
 ];
