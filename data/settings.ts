@@ -37,10 +37,10 @@ const SETTING_VALIDATORS: Record<keyof Settings, (value: unknown) => boolean> = 
   lastBackupAt: (value) => value === null || isTimestamp(value),
 };
 
-export function createDefaultSettings(installId: string, tempUnit: TemperatureUnit): Settings {
+export function createDefaultSettings(installId: string): Settings {
   return {
     ageConfirmed: false,
-    tempUnit,
+    tempUnit: 'C',
     appearance: 'system',
     analyticsEnabled: true,
     contentAnalyticsEnabled: false,

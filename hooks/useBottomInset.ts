@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
 
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from './useKeyboard';
 
 /** The gap between bottom-anchored controls and the home indicator, window edge or keyboard. */
 export function useBottomInset(): number {

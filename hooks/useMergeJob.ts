@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { FamilyId } from '@/content/families';
 import { t } from '@/i18n';
-import { yieldToUi } from '@/services/import/timeSlices';
+import { yieldToUi } from '@/services/timeSlices';
 import type { ProgressListener } from '@/services/storage/mergeIntoShards';
 import type { StorageErrorCode } from '@/services/storage/StorageError';
 import type { MergeResult } from '@/stores/journalTypes';

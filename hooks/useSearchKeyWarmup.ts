@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { getSearchKeys } from '@/data/journal/search';
-import { mapInTimeSlices } from '@/services/import/timeSlices';
+import { mapInTimeSlices } from '@/services/timeSlices';
 
 import { useStores } from './useStores';
 

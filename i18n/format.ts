@@ -1,4 +1,5 @@
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { format } from 'date-fns/format';
 
 import type { Style } from '@/content/types';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/data/dates';
@@ -6,21 +7,15 @@ import { getServingTemperatureRange, type Metric, type NumberRange } from '@/dat
 
 import { t } from '.';
 
-const DATE_FORMATS = {
-  month: new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' }),
-  monthYear: new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric', timeZone: 'UTC' }),
-  day: new Intl.DateTimeFormat('en', { month: 'short', day: 'numeric', timeZone: 'UTC' }),
-  dayYear: new Intl.DateTimeFormat('en', {
-    month: 'short',
-    day: 'numeric',
-    year: 'numeric',
-    timeZone: 'UTC',
-  }),
+const DATE_PATTERNS = {
+  month: 'MMMM',
+  monthYear: 'MMMM yyyy',
+  day: 'MMM d',
+  dayYear: 'MMM d, yyyy',
 };
 
-/** Parses and formats in the same fixed zone, so a time zone change cannot shift the day. */
-export function formatDate(date: LocalDate, format: keyof typeof DATE_FORMATS): string {
-  return DATE_FORMATS[format].format(new Date(`${date}T12:00:00Z`));
+export function formatDate(date: LocalDate, patternName: keyof typeof DATE_PATTERNS): string {
+  return format(parseLocalDate(date), DATE_PATTERNS[patternName]);
 }
 
 function isSameYear(date: LocalDate, otherDate: LocalDate): boolean {

@@ -29,7 +29,7 @@ function isOptOut(patch: Partial<Settings>): boolean {
 export function createSettingsStore({ gateway, device }: Dependencies): SettingsStore {
   const record = gateway.createRecord({ name: 'settings', scope: 'app', parse: parseSettings });
   const enqueue = createTaskQueue();
-  let lastSynced = createDefaultSettings(device.createUuid(), device.getTemperatureUnit());
+  let lastSynced = createDefaultSettings(device.createUuid());
   const unsavedPatches: Partial<Settings>[] = [];
 
   function getCurrentSettings(): Settings {
@@ -39,7 +39,11 @@ export function createSettingsStore({ gateway, device }: Dependencies): Settings
   return createStore<SettingsState>((set, get) => {
     async function loadSettings(): Promise<void> {
       try {
-        lastSynced = (await record.read()) ?? lastSynced;
+        // Reading the locale is slow, so only a launch without stored settings does it.
+        lastSynced = (await record.read()) ?? {
+          ...lastSynced,
+          tempUnit: device.getTemperatureUnit(),
+        };
         set({ ...getCurrentSettings(), ...LOADED });
       } catch (error) {
         set(getFailedLoadState(get(), error));

@@ -45,7 +45,7 @@ export function JournalList({ entries }: { entries: readonly TastingEntry[] }) {
     <VirtualList
       testID="journal-list"
       data={items}
-      windowSize={7}
+      windowSize={5}
       keyExtractor={(item) => item.id}
 
       renderItem={({ item }) =>

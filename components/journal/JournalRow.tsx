@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeferredComponents } from '@/components/shell/useDeferredComponents';
@@ -13,17 +13,17 @@ type JournalRowProps = { entry: TastingEntry; onRequestDelete(entry: TastingEntr
 
 export const JournalRow = memo(function JournalRow({ entry, onRequestDelete }: JournalRowProps) {
   const deferred = useDeferredComponents((state) => state.components);
-  // A mouse drag ends with a click, which must not open the entry.
-  const isSwipingRef = useRef(false);
+  const requestDelete = () => onRequestDelete(entry);
 
-  const card = (
+  const renderCard = (isSwiping: boolean) => (
     <EntryCard
       entry={entry}
       testID="entry-row"
       accessibilityActions={[{ name: 'delete', label: t('journal.delete.action') }]}
-      onAccessibilityAction={() => onRequestDelete(entry)}
+      onAccessibilityAction={requestDelete}
       onPress={() => {
-        if (!isSwipingRef.current) openEntry(entry.id);
+        // A mouse drag ends with a click, which must not open the entry.
+        if (!isSwiping) openEntry(entry.id);
       }}
     />
   );
@@ -31,16 +31,9 @@ export const JournalRow = memo(function JournalRow({ entry, onRequestDelete }: J
   return (
     <View style={styles.row}>
       {deferred ? (
-        <deferred.SwipeToDelete
-          onDelete={() => onRequestDelete(entry)}
-          onSwipeChange={(isSwiping) => {
-            isSwipingRef.current = isSwiping;
-          }}
-        >
-          {card}
-        </deferred.SwipeToDelete>
+        <deferred.SwipeToDelete onDelete={requestDelete} renderRow={renderCard} />
       ) : (
-        card
+        renderCard(false)
       )}
     </View>
   );

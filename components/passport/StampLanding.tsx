@@ -88,7 +88,7 @@ export function StampLanding() {
   if (Platform.OS !== 'ios') {
     // A live region must exist before its content changes, so this view stays mounted.
     return (
-      <View aria-live="polite" style={styles.layer}>
+      <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.layer}>
         {card}
       </View>
     );

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
@@ -20,6 +21,9 @@ export function FatalErrorScreen({ title, message, onRetry }: FatalErrorScreenPr
       style={{ backgroundColor: colors.page }}
       contentContainerStyle={styles.content}
     >
+      <Text variant="tabTitle" color="action" headingLevel={1} centered>
+        {t('common.appName')}
+      </Text>
       <EmptyState
         title={title}
         message={message}
@@ -29,4 +33,6 @@ export function FatalErrorScreen({ title, message, onRetry }: FatalErrorScreenPr
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACING.xxl } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.xxl, paddingVertical: 2 * SPACING.xxl },
+});

@@ -15,13 +15,15 @@ export function Bar({ start = 0, end, fillColor }: BarProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.track, { backgroundColor: colors.track }]}>
-      <View style={{ flex: start }} />
+      <View style={{ width: `${start * 100}%`, flexShrink: 1 }} />
       {end > start && (
         <View
-          style={[styles.fill, { flex: end - start, backgroundColor: fillColor ?? colors.action }]}
+          style={[
+            styles.fill,
+            { width: `${(end - start) * 100}%`, backgroundColor: fillColor ?? colors.action },
+          ]}
         />
       )}
-      <View style={{ flex: 1 - end }} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from '@/hooks/useIsKeyboardVisible';
+import { useKeyboardHeight } from '@/hooks/useKeyboard';
 
 /**
  * Fills its parent, which must reach the bottom of the window, and keeps content above the keyboard.

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CENTERED_COLUMN, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useKeyboard';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Banner, type ScreenKind } from './Banner';

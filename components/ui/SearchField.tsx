@@ -9,14 +9,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-const DEBOUNCE_DELAY_MS = 50;
+const DEBOUNCE_DELAY_MS = 100;
 const MAX_QUERY_LENGTH = 200;
 
 type SearchFieldProps = {
   label: string;
   placeholder: string;
   query: string;
-  /** Called after a pause in typing. Must keep its identity between renders. */
+  /** Called at the first and last key of a burst of typing. Must keep its identity between renders. */
   onChangeQuery(query: string): void;
   onFocus?(): void;
   testID: string;
@@ -36,10 +36,14 @@ export function SearchField({
 
   const submitText = useMemo(
     () =>
-      debounce((nextText: string) => {
-        onChangeQuery(nextText);
-        setPendingText(null);
-      }, DEBOUNCE_DELAY_MS),
+      debounce(
+        (nextText: string) => {
+          onChangeQuery(nextText);
+          setPendingText(null);
+        },
+        DEBOUNCE_DELAY_MS,
+        { leading: true },
+      ),
     [onChangeQuery],
   );
   useEffect(() => submitText.cancel, [submitText]);

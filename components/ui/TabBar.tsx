@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useKeyboard';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
@@ -51,7 +51,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              // iOS has no trait for the tab role.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isSelected}
               testID={testID}
               onPress={() => selectTab(routeName)}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
@@ -7,16 +7,22 @@ import { SPACING } from '@/constants/layout';
 import { useBottomClearance } from './Screen';
 import { SCROLL_KEYBOARD_PROPS } from './ScrollContent';
 
-type VirtualListProps<Item> = FlatListProps<Item> & {
+const FIRST_SCREEN_ITEM_COUNT = 7;
+
+type VirtualListProps<Item> = Omit<FlatListProps<Item>, 'data'> & {
+  data: readonly Item[];
   /** The list scrolls to the top whenever this value changes. */
   scrollResetKey: string;
 };
 
 /** The virtualized body of a tab's `Screen`. */
-export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListProps<Item>) {
+export function VirtualList<Item>({ data, scrollResetKey, ...listProps }: VirtualListProps<Item>) {
   const listRef = useRef<FlatList<Item>>(null);
   const paddingBottom = useBottomClearance();
   useScrollToTop(listRef);
+  // FlatList would replace its whole window of rows in one render. Giving it one screen of the new
+  // results first makes it add the rest in batches.
+  const isResetting = useDeferredValue(scrollResetKey) !== scrollResetKey;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -25,9 +31,10 @@ export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListP
   return (
     <FlatList
       ref={listRef}
-      initialNumToRender={7}
+      data={isResetting ? data.slice(0, FIRST_SCREEN_ITEM_COUNT) : data}
+      initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
       // Small batches keep input responsive while the rows below the fold render.
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={3}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
       {...SCROLL_KEYBOARD_PROPS}
       {...listProps}

@@ -7,7 +7,7 @@ const NEGATED_CLAUSE = /\b(no|not|nothing|without|hate|don['’]?t)\b.*?(?=[,.;!
 
 /** Turns a Guide request into a query for the style search, which matches keywords. */
 export function createCatalogQuery(requestText: string): string {
-  // The search has no negation, so "not bitter" would find the bitter styles.
+  // The search negates only a single word, so whole negated clauses are dropped.
   const query = normalizeText(requestText.replace(NEGATED_CLAUSE, '').replace(/\bbut\b/gi, ''));
   if (searchStyles(query).length > 0) return query;
 

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/data/dates';
 
 import { isMissingValue, memoizeByCell } from './cells';
 import { type DateCell, parseDateCell } from './dateCell';
-import { mapInTimeSlices } from './timeSlices';
+import { mapInTimeSlices } from '../timeSlices';
 import { type ChoiceQuestion, DATE_ORDERS, type DateOrder, type SkipReason } from './types';
 
 export type DateColumn = {

@@ -6,7 +6,7 @@ import { normalizeText } from '@/data/text';
 import { getCell, memoizeByCell } from './cells';
 import { parseDateCell } from './dateCell';
 import { findColumnIndex } from './headerNames';
-import { mapInTimeSlices } from './timeSlices';
+import { mapInTimeSlices } from '../timeSlices';
 import type { ColumnMapping, ImportRow } from './types';
 
 /** Changing the namespace or a key's format makes every earlier import look new. */

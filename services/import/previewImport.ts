@@ -10,7 +10,7 @@ import { analyzeNameColumn } from './nameColumn';
 import { analyzeRatingColumn } from './ratings';
 import type { RowProblem } from './rowProblems';
 import { createRowReader, type RowReading } from './rowReader';
-import { mapInTimeSlices } from './timeSlices';
+import { mapInTimeSlices } from '../timeSlices';
 import type {
   ImportContext,
   ImportField,

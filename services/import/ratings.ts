@@ -1,5 +1,5 @@
 import { isMissingValue, memoizeByCell } from './cells';
-import { mapInTimeSlices } from './timeSlices';
+import { mapInTimeSlices } from '../timeSlices';
 import { type ChoiceQuestion, RATING_SCALES, type RatingScale, type SkipReason } from './types';
 
 const STAR_SCALE = 5;

@@ -4,7 +4,7 @@ import { isFilled } from './cells';
 import { detectCsvLayout } from './csvLayout';
 import { ImportError } from './importError';
 import { assertColumnCount, assertRowCount } from './limits';
-import { yieldToUi } from './timeSlices';
+import { yieldToUi } from '../timeSlices';
 import type { ImportRow, ImportTable } from './types';
 
 const CHUNK_LENGTH = 256 * 1024;

@@ -3,7 +3,7 @@ import { isRecord, parseJson } from '@/data/json';
 import { isFilled } from './cells';
 import { ImportError } from './importError';
 import { assertColumnCount, assertRowCount } from './limits';
-import { mapInTimeSlices } from './timeSlices';
+import { mapInTimeSlices } from '../timeSlices';
 import type { ImportTable } from './types';
 
 const JSON_START = /^\s*((\/\/|```).*\n\s*)*(\[\s*[{\]]|\{\s*["}])/;

@@ -1,5 +1,5 @@
 import type { TastingEntry } from '@/data/journal/types';
-import { yieldToUi } from '@/services/import/timeSlices';
+import { yieldToUi } from '@/services/timeSlices';
 import type { Clock } from '@/services/types';
 
 import type { StorageGateway } from './gateway';

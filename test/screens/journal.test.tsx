@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createStorageSnapshot } from '@/dev/storageSnapshot';
 import { getShardKey } from '@/services/storage/shards';
@@ -45,6 +45,11 @@ function requestDelete() {
   fireEvent(screen.getAllByTestId('entry-row')[0], 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
+}
+
+async function swipeRow(translationX: number) {
+  act(() => fireGestureHandler(getByGestureTestId('swipe-to-delete'), [{ translationX }]));
+  await advanceTime();
 }
 
 async function deleteFirstRow() {
@@ -97,9 +102,15 @@ describe('list', () => {
 describe('deleting', () => {
   test('a swipe asks before it deletes', async () => {
     await openJournal();
-    act(() => screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableWillOpen());
+    await swipeRow(-120);
     expect(screen.getByText('Delete this tasting?')).toBeOnTheScreen();
     expect(getBeerNames()).toHaveLength(2);
+  });
+
+  test('a short swipe does nothing', async () => {
+    await openJournal();
+    await swipeRow(-30);
+    expect(screen.queryByText('Delete this tasting?')).toBeNull();
   });
 
   test('the system Back action cancels the confirmation', async () => {

@@ -11,7 +11,7 @@ import { StarInput } from '@/components/ui/StarInput';
 import type { EntryErrors } from '@/data/journal/validation';
 import { goBack } from '@/hooks/navigation';
 import { useEntryForm, type EntryFormTarget } from '@/hooks/useEntryForm';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useKeyboard';
 import { useSnackbarStore } from '@/hooks/useStores';
 import { t } from '@/i18n';
 

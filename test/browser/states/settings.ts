@@ -104,13 +104,16 @@ export const settingsStates: ScreenState[] = [
     await openPreview(page, createCheckInUpload(3000));
     // The merge resumes on a zero-delay timer. Dropping those timers suspends it once it has begun.
     await page.evaluate(`{
-      const setRealTimeout = setTimeout;
+      window.setRealTimeout = setTimeout;
       const hasProgress = () => document.querySelector('[role=progressbar]')?.ariaValueNow > 0;
       void (window.setTimeout = (callback, delay) =>
         delay === 0 && hasProgress() ? 0 : setRealTimeout(callback, delay));
     }`);
     await page.getByTestId('import-confirm').click();
     await getVisibleText(page, /^[1-9][\d,]* of 3,000$/).waitFor();
+    // axe needs zero-delay timers too.
+    await page.waitForTimeout(500);
+    await page.evaluate('void (window.setTimeout = setRealTimeout)');
   }),
   createState('import-done', '/settings', async (page) => {
     await openPreview(page);

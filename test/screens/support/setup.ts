@@ -10,10 +10,3 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.requireActual('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-
-// ReanimatedSwipeable logs this whenever the worklets runtime is mocked.
-const MOCKED_WORKLETS_MESSAGE = 'Some of the callbacks in the gesture are worklets';
-const logError = console.error;
-console.error = (...args) => {
-  if (!String(args[0]).includes(MOCKED_WORKLETS_MESSAGE)) logError(...args);
-};

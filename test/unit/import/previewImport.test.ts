@@ -4,7 +4,7 @@ import { unparse } from 'papaparse';
 import { isTastingEntry } from '@/data/journal/entrySchema';
 import { MAX_ENTRY_COUNT } from '@/data/journal/validation';
 import { describeQuestion, describeSkippedRow } from '@/services/import/messages';
-import { mapInTimeSlices } from '@/services/import/timeSlices';
+import { mapInTimeSlices } from '@/services/timeSlices';
 
 import { createSheet, getSkipReasons, getValues, previewText, readFixture, TODAY } from './helpers';
 
