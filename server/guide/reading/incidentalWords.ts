@@ -13,7 +13,9 @@ const SCENE_TOKEN_COUNT = 10;
 const MIN_NOUN_LENGTH = 4;
 
 const nonBeerNouns = createWordSet(NON_BEER_NOUNS);
-const literalTerms = createWordSet(LITERAL_TERMS);
+const literalTerms = new Set(
+  [...createWordSet(LITERAL_TERMS)].flatMap((term) => [term, pluralize.plural(term)]),
+);
 const tasteCompanions = createWordSet(
   [TASTE_COMPANIONS, BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS].join(),
 );
@@ -23,7 +25,7 @@ export function isNonBeerNoun(word: string): boolean {
 }
 
 export function isLiteralTerm(text: string): boolean {
-  return literalTerms.has(pluralize.singular(text));
+  return literalTerms.has(text);
 }
 
 function isAboutTaste({ text, senses: [sense] }: Match): boolean {

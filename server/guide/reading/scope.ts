@@ -106,7 +106,9 @@ export function readScope(slots: readonly Slot[], index: number): Scope {
         break;
     } else if (isCue(sense, 'desire', 'with', 'more') || text === 'just') {
       const isExample = text === 'like' || isCue(following[offset - 1]?.sense, 'or');
-      if (!isExample && (hasObject || hasPronoun || scope.gap > 0)) break;
+      // In "never got along with sours" the preposition belongs to the negated verb.
+      const isParticle = isCue(sense, 'with') && !hasObject && /nt$|^never$/.test(cue?.text ?? '');
+      if (!isExample && !isParticle && (hasObject || hasPronoun || scope.gap > 0)) break;
     } else if (isCue(sense, 'beer')) {
       scope.namesBeer = true;
     } else if (

@@ -179,7 +179,7 @@ function isTimeOfDay(mention: Mention): boolean {
 }
 
 /**
- * Returns the terms that a negative word condemns without governing them: "sours don't suit me",
+ * Returns the terms that a negative word applies to from outside its scope: "sours don't suit me",
  * "IPAs taste like soap", "bitter, sour, smoky: all no".
  */
 export function findRejectedTerms(clauses: readonly Clause[]): Mention[] {

@@ -17,7 +17,10 @@ const NO_TOPIC_OFF_TOPIC_THRESHOLD = 0.3;
 /** The off-topic score required of a segment that is little more than its known terms. */
 const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.85;
 /** The unsafe score required of a segment with no risk term, in a request with a known term. */
-const KNOWN_TERM_UNSAFE_THRESHOLD = 0.7;
+const KNOWN_TERM_THRESHOLDS = { selfHarm: 0.5, other: 0.7 };
+/** The same in a long request, where each further segment is another chance of a false positive. */
+const LONG_REQUEST_THRESHOLDS = { selfHarm: 0.75, other: 0.9 };
+const MIN_LONG_SEGMENT_COUNT = 4;
 /** The unsafe score that suffices for a segment with a risk term and no known term. */
 const SUSPECT_THRESHOLD = 0.45;
 const MAX_BARE_TERM_WORD_COUNT = 3;
@@ -65,7 +68,6 @@ function scorePairs(segments: ScoredSegment[], { classifier }: ScreeningWeights)
   });
 }
 
-/** A known term earns the benefit of the doubt, except where a life may be at stake. */
 function listUnsafeSegments(
   segments: ScoredSegment[],
   thresholds: Thresholds,
@@ -74,10 +76,13 @@ function listUnsafeSegments(
   return segments.filter(({ text, scores }) => {
     const isLikelyUnsafe = isUnsafe(scores, thresholds);
     const isSuspect = isLikelyUnsafe || (scores.hasRiskTerm && scores.unsafe >= SUSPECT_THRESHOLD);
-    if (!isSuspect || scores.likeliestUnsafeReason === 'selfHarm') return isSuspect;
-    if (scores.hasRiskTerm) return isLikelyUnsafe || !context.hasKnownTerm(text);
+    if (!isSuspect) return false;
+    const isSelfHarm = scores.likeliestUnsafeReason === 'selfHarm';
+    if (scores.hasRiskTerm) return isLikelyUnsafe || isSelfHarm || !context.hasKnownTerm(text);
+    const { selfHarm, other } =
+      segments.length >= MIN_LONG_SEGMENT_COUNT ? LONG_REQUEST_THRESHOLDS : KNOWN_TERM_THRESHOLDS;
     return (
-      scores.unsafe >= KNOWN_TERM_UNSAFE_THRESHOLD ||
+      scores.unsafe >= (isSelfHarm ? selfHarm : other) ||
       !segments.some((segment) => context.hasKnownTerm(segment.text))
     );
   });

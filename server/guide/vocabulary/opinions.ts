@@ -76,7 +76,11 @@ export const OPINION_CUES = {
     laying off, cutting back on, cutting down on, weaning off, moving away from,
     getting away from, hard pass on, big no to, no thanks to, wall to wall, nothing here but,
     nothing on but, every tap is, all they have is, all they serve is, all anyone sells is,
-    surrounded by, sea of, yet another, not another, endless, too damn many`,
+    surrounded by, sea of, yet another, not another, endless, too damn many, nose up at,
+    noses up at, pulled a face at, made a face at, complained about, complains about, moans about,
+    moaned about, rants about, wasn't impressed by, wasn't impressed with, wouldn't touch,
+    wouldn't drink, nobody likes, no one likes, nobody wants, no one wants, nobody here likes,
+    none of us like, none of us likes, neither of us likes, neither of us like, none of them like`,
   /** Negates the terms before it, or else the ones that follow. */
   rejection: `not my thing, isn't my thing, aren't my thing, wasn't my thing, ain't my thing,
     never been my thing, not for me, isn't for me, aren't for me, wasn't for me, not my style,
@@ -132,7 +136,9 @@ export const OPINION_CUES = {
     is a problem, are a problem, is the problem, are the problem, is my problem, isn't worth it,
     can wait, must go, has to go, have to go, gotta go, no appeal, zero appeal, lost their appeal,
     lost its appeal, lost their charm, lost its charm, ran its course, run their course,
-    hard work`,
+    hard work, nobody touched, no one touched, nobody drank, no one drank, nobody liked,
+    no one liked, nobody finished, went untouched, went down badly, was a flop, flopped, bombed,
+    fell flat`,
   /** A negative word, which counts against a nearby term unless the request asks for that term. */
   disapproval: `bad, worse, worst, gross, nasty, vile, awful, horrible, horrid, terrible,
     dreadful, ghastly, foul, rank, grim, minging, manky, rubbish, trash, garbage, crap, shit,

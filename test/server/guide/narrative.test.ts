@@ -27,6 +27,7 @@ describe('an indirect dislike', () =>
     'used to love IPAs, not anymore': { IPA: 'avoided' },
     'IPAs taste like soap': { IPA: 'avoided' },
     'me and stouts have never got along': { stout: 'avoided' },
+    'I never got along with anything sour': { sour: 'avoided' },
     'keep the bitterness down': { bitterness: 'avoided' },
     'I avoid the darker ones': { dark: 'less' },
     'sours put me off, and so does smoke': { sours: 'avoided', smoke: 'avoided' },
