@@ -6,7 +6,7 @@ import { getMetricMidpoint } from '@/data/styleMetrics';
 import { isDesired, isUnwanted } from '../reading/stances';
 import type { Mention, NumericLimit, Reading } from '../reading/types';
 import { sumBy } from '../taste/measures';
-import { QUALITIES, type QualityId } from '../taste/qualities';
+import { LOW_ALCOHOL_MAX_ABV, QUALITIES, type QualityId } from '../taste/qualities';
 import { type Diet, DIET_PICKS } from '../vocabulary/intents';
 
 export type Constraint = {
@@ -28,6 +28,18 @@ const MORE_FLOOR = 0.45;
 const EPSILON = 1e-9;
 
 const LIMIT_DESCRIPTIONS = { abv: 'the strength', ibu: 'the bitterness', srm: 'the color' };
+
+/** Styles that are excluded with the key, unless the request asks for one of `qualityIds`. */
+const LOOKALIKES: Partial<Record<StyleId, { styleIds: StyleId[]; qualityIds: QualityId[] }>> = {
+  'irish-stout': {
+    styleIds: ['english-porter', 'american-porter', 'baltic-porter'],
+    qualityIds: ['chocolate', 'coffee'],
+  },
+  'american-ipa': {
+    styleIds: ['american-pale-ale'],
+    qualityIds: ['hoppy', 'bitter', 'citrus', 'pine', 'tropical'],
+  },
+};
 
 function requireStyle(description: string, isAllowed: (style: Style) => boolean): Constraint {
   return { description, measureViolation: (style) => Number(!isAllowed(style)) };
@@ -159,6 +171,8 @@ function constrainFlavor(flavor: Mention<'flavor'>, reading: Reading): Constrain
           };
     return [requireRange(`the ${noun}`, measure, bounds)];
   }
+  if (qualityId === 'strong' && flavor.stance === 'least' && !baseline)
+    return [constrainMetric({ metric: 'abv', min: 0, max: LOW_ALCOHOL_MAX_ABV })];
   if (isUnwanted(flavor)) return [constrainDislike(flavor, reading)];
   if (!isDelivered || !(flavor.stance === 'wanted' || flavor.stance === 'more')) return [];
   return [
@@ -167,6 +181,18 @@ function constrainFlavor(flavor: Mention<'flavor'>, reading: Reading): Constrain
       measureViolation: (style) => (isDelivered(style) ? 0 : 2 - measure(style)),
     },
   ];
+}
+
+/** Few people who rule out stouts would tell a porter from one, or an IPA from a hoppy pale ale. */
+function listImpliedExclusions(reading: Reading): StyleId[] {
+  const dislikedGroups = reading.styles.filter(
+    (mention) => mention.role === 'style' && mention.stance === 'avoided',
+  );
+  const acceptedIds = listStyleIds(reading.styles.filter((mention) => !isUnwanted(mention)));
+  return listStyleIds(dislikedGroups)
+    .flatMap((styleId) => LOOKALIKES[styleId] ?? [])
+    .filter(({ qualityIds }) => !isQualityDesired(reading, ...qualityIds))
+    .flatMap(({ styleIds }) => styleIds.filter((styleId) => !acceptedIds.includes(styleId)));
 }
 
 /** Returns the constraints of a request, the last to give way first. */
@@ -178,6 +204,7 @@ export function listConstraints(reading: Reading): Constraint[] {
       (mention) => isUnwanted(mention) || mention.stance === 'baseline',
     ),
   );
+  excludedIds.push(...listImpliedExclusions(reading));
   if (intents.has('dairyFree')) excludedIds.push('milk-stout');
   const originIds = listStyleIds(origins.filter(isDesired));
 

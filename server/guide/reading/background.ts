@@ -4,17 +4,11 @@ import {
   PIVOT_PHRASES,
   THIRD_PERSON_VERBS,
 } from '../vocabulary/narrative';
-import type { TermList } from '../vocabulary/types';
 import type { Clause } from './clauses';
 import { isAboutBeer } from './scope';
 import { isCue } from './cues';
 import type { Mention } from './types';
-import { splitPhrase, splitTerms } from './words';
-
-function createPhrasePattern(terms: TermList): RegExp {
-  const phrases = splitTerms(terms).map((term) => splitPhrase(term).join(' '));
-  return new RegExp(`\\b(?:${phrases.join('|')})\\b`);
-}
+import { createPhrasePattern } from './words';
 
 const BACKGROUND = createPhrasePattern(BACKGROUND_PHRASES);
 const PIVOT = createPhrasePattern(PIVOT_PHRASES);

@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 
 import { BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS } from '../vocabulary/grammar';
 import { LITERAL_TERMS, NON_BEER_NOUNS, TASTE_COMPANIONS } from '../vocabulary/narrative';
+import { PREDICATE_VERBS } from '../vocabulary/sentiment';
 import { isCue } from './cues';
 import { isEnglishWord } from './dictionary';
 import type { Match } from './types';
@@ -17,7 +18,7 @@ const literalTerms = new Set(
   [...createWordSet(LITERAL_TERMS)].flatMap((term) => [term, pluralize.plural(term)]),
 );
 const tasteCompanions = createWordSet(
-  [TASTE_COMPANIONS, BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS].join(),
+  [TASTE_COMPANIONS, BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS, PREDICATE_VERBS].join(),
 );
 
 export function isNonBeerNoun(word: string): boolean {

@@ -1,11 +1,18 @@
 import { getStyle } from '@/data/catalog';
 
 import { hasQuality } from '../taste/qualities';
-import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../vocabulary/grammar';
+import {
+  CLOSING_NEGATIONS,
+  COPULAS,
+  type Cue,
+  LOW_DEGREE_WORDS,
+  OPENING_NEGATIONS,
+} from '../vocabulary/grammar';
 import { BEER_SKEPTIC } from '../vocabulary/moods';
 import { findBackgroundTerms } from './background';
-import { splitClauses } from './clauses';
+import { type Clause, splitClauses } from './clauses';
 import { isCue } from './cues';
+import { findCriticizedTerms } from './remarks';
 import {
   findAntecedents,
   findGradedFlavors,
@@ -23,6 +30,7 @@ import { createWordSet } from './words';
 const copulas = createWordSet(COPULAS);
 const openingNegations = createWordSet(OPENING_NEGATIONS);
 const closingNegations = createWordSet(CLOSING_NEGATIONS);
+const lowDegreeWords = createWordSet(LOW_DEGREE_WORDS);
 
 function setStance(mentions: readonly Mention[], stance: Stance): void {
   for (const mention of mentions) mention.stance = stance;
@@ -214,6 +222,16 @@ function relateToNamedBeer(slots: readonly Slot[]): void {
   );
 }
 
+function findLoweredScales({ slots }: Clause): Mention[] {
+  const isLowered =
+    slots.some(({ text }) => lowDegreeWords.has(text)) &&
+    !slots.some(({ sense }) => isCue(sense, 'negation', 'tolerance', 'acceptance', 'excess'));
+  if (!isLowered) return [];
+  return slots.flatMap(({ mention }, index) =>
+    mention?.stance === 'tolerated' && slots[index - 1]?.text !== 'any' ? mention : [],
+  );
+}
+
 export function isDesired({ stance }: { stance: Stance }): boolean {
   return stance === 'wanted' || stance === 'optional' || stance === 'more';
 }
@@ -232,6 +250,8 @@ export function readMentions(tokens: readonly Token[]): Mention[] {
   const clauses = splitClauses(slots);
   setStance(findRejectedTerms(clauses), 'avoided');
   slots.forEach((slot, index) => applyCue(slots, slot, index));
+  setStance(findCriticizedTerms(clauses), 'avoided');
+  setStance(clauses.flatMap(findLoweredScales), 'least');
   relateToNamedBeer(slots);
   const background = findBackgroundTerms(clauses);
   return slots.flatMap(({ mention }) => (mention && !background.has(mention) ? mention : []));

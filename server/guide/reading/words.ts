@@ -47,6 +47,11 @@ export function splitPhrase(phrase: string): string[] {
   return words;
 }
 
+export function createPhrasePattern(terms: TermList): RegExp {
+  const phrases = splitTerms(terms).map((term) => splitPhrase(term).join(' '));
+  return new RegExp(`\\b(?:${phrases.join('|')})\\b`);
+}
+
 export function isBoundary(word: string | undefined): boolean {
   return word === STOP || word === COMMA || word === COLON;
 }
@@ -55,6 +60,7 @@ export function isBoundary(word: string | undefined): boolean {
 export function splitText(text: string): string[] {
   const marked = text
     .replace(/\bw\/(o\b)?/gi, (_match, isNegated?: string) => (isNegated ? 'without' : 'with '))
+    .replace(/\b(s?he)['’]ll\b/gi, '$1 will')
     .replace(/\b(st|dr|mt|[jw])\./gi, '$1 ')
     .replace(/\b(hates?|dislikes?|avoid) - /gi, '$1: ')
     .replace(/\b[0-3] ?(?:\/|out of) ?10\b|👎|🤮|🤢|❌|🚫|🙅/giu, ' yuck ')

@@ -1,5 +1,6 @@
 import type { Style } from '@/content/types';
 import { getStyle } from '@/data/catalog';
+import { getMetricMidpoint } from '@/data/styleMetrics';
 
 import { findBaseline, measureGroup } from '../filtering/constraints';
 import { isDesired, isUnwanted } from '../reading/stances';
@@ -18,6 +19,9 @@ const TOLERATED_FACTOR = 0.8;
 const RELATIVE_FACTOR = 0.3;
 const DISLIKE_POINTS = -4.5;
 const LEAST_POINTS = -40;
+/** The filter allows up to 30 IBU, but a style above this needs another strong reason. */
+const MAX_MILD_IBU = 25;
+const BORDERLINE_BITTERNESS_POINTS = -4;
 const MAX_ECHOED_WORD_COUNT = 3;
 const MAX_RESTRAINED_MEASURE = 0.45;
 
@@ -39,6 +43,18 @@ function scoreDesire(style: Style, { entry }: Flavor): number {
   const others = sumBy(otherIds, (qualityId) => QUALITIES[qualityId].measure(style));
   const fit = (2 * main + others) / (2 + otherIds.length);
   return QUALITY_POINTS * fit + PICK_POINTS * scoreRank(entry.picks, style.id);
+}
+
+function scoreDislike(style: Style, { entry, stance }: Flavor): number {
+  const [qualityId] = entry.qualities;
+  const isBorderline =
+    (qualityId === 'bitter' || qualityId === 'hoppy') &&
+    getMetricMidpoint(style, 'ibu') > MAX_MILD_IBU &&
+    !QUALITIES[qualityId].isNoticeable?.(style);
+  return (
+    (stance === 'least' ? LEAST_POINTS : DISLIKE_POINTS) * QUALITIES[qualityId].measure(style) +
+    (isBorderline ? BORDERLINE_BITTERNESS_POINTS : 0)
+  );
 }
 
 /** Returns a noun phrase, such as "something dark and smooth with chocolate". */
@@ -136,14 +152,7 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
     } else if (flavor.stance === 'tolerated' && flavor.initialStance === 'wanted') {
       evidence.push({ points: toleratedFactor * scoreDesire(style, flavor) });
     } else if (isUnwanted(flavor)) {
-      evidence.push(
-        {
-          points:
-            (flavor.stance === 'least' ? LEAST_POINTS : DISLIKE_POINTS) *
-            QUALITIES[qualityId].measure(style),
-        },
-        ...describeDislike(style, qualityId),
-      );
+      evidence.push({ points: scoreDislike(style, flavor) }, ...describeDislike(style, qualityId));
     } else if (isDesired(flavor) && (qualityId === 'strong' || qualityId === 'lowAlcohol')) {
       evidence.push({ topic: 'strength', detail: formatMetric(style, 'abv'), points: 0.01 });
     }

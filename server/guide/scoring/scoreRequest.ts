@@ -21,7 +21,7 @@ const QUALITY_POINTS = 4;
 const NAMED_STYLE_POINTS = 8;
 const SIMILARITY_POINTS = 10;
 const SHARED_TAG_POINTS = 3;
-const DISLIKED_DISTANCE_POINTS = 2;
+const DISLIKED_DISTANCE_POINTS = 4;
 /** Smoke, sourness and strength need a reason, so they lose every tie. */
 const ACQUIRED_TASTE_POINTS = -1;
 const STRENGTH_POINTS = -1;

@@ -49,6 +49,8 @@ function isSpeakable(evidence: Evidence, { diets }: Situation): evidence is Rema
 /** What the person asked for comes first, and a reason why outranks a bare recommendation. */
 function getPriority({ topic, points }: Remark, history: History): number {
   if (topic === 'comparison') return 200;
+  // A warning is no answer to open with.
+  if (topic === 'hopsRaiseHeat' && history.topics.size === 0) return 1;
   if (topic in PAIRING_RULES) return (history.topics.has(topic) ? 1 : 100) + points;
   if (topic === 'house') return -1;
   if (topic === 'journalFavorite' || topic === 'journalNeighbor') return 0.9;
@@ -80,7 +82,8 @@ function planRemarks(
     const { topic } = remark;
     history.topics.add(topic);
     const ranked = remark === lead ? (rankedPhrasings[topic] ?? []) : [];
-    return { ...remark, phrasings: [...ranked, ...PHRASINGS[topic]] };
+    const isDirectAnswer = rank === 0 && ranked.length > 0;
+    return { ...remark, phrasings: isDirectAnswer ? ranked : [...ranked, ...PHRASINGS[topic]] };
   });
 }
 
@@ -106,11 +109,11 @@ function planReason(
   // The later picks take different outlines, so that no answer has one rhythm throughout.
   const laterOutlines: Outline[] = [
     fullOutline,
-    isLeadNeeded ? [taste, lead, support ?? contrast] : [taste, aside, support ?? contrast ?? lead],
-    [lead ?? aside, taste, support],
-    [taste, lead ?? aside, support],
+    isLeadNeeded ? [taste, lead, support ?? contrast] : [taste, support ?? contrast, aside],
+    lead ? [lead, taste, support] : [taste, aside],
+    isLeadNeeded ? [taste, lead, support] : [lead, taste, contrast ?? aside],
     [lead, taste, support ?? contrast ?? aside],
-    [taste, lead, support ?? aside],
+    isLeadNeeded ? [taste, lead, support ?? aside] : [taste, support ?? aside],
   ];
   const offset = Math.floor(hashToFraction(situation.seedText) * laterOutlines.length);
   let plans = rank === 0 ? fullOutline : laterOutlines[(offset + rank) % laterOutlines.length];

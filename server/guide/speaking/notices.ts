@@ -87,6 +87,7 @@ export function listNotices(
   const planNotice = ({ firstPick, laterPicks }: Notice, subjects: readonly string[] = []) => ({
     phrasings: rank === 0 ? firstPick : laterPicks,
     subject: formatList(subjects),
+    isRequired: true,
   });
   const remainingDislikes = relaxedQualityIds
     .map((qualityId) => QUALITIES[qualityId])

@@ -75,7 +75,7 @@ export const REQUEST_PHRASINGS: Phrasings = {
   excludedStyle: [
     'You ruled out {subject}, so I’ve looked on another shelf.',
     'With {subject} off the table, I’d go this way.',
-    'It isn’t {subject}, which I gather is the point.',
+    'This isn’t {subject}, which I gather is the point.',
     'Leaving {subject} aside, this is a good way to go.',
   ],
   nearestStyle: [
@@ -164,22 +164,51 @@ export const REQUEST_PHRASINGS: Phrasings = {
 
 export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
   dish: [
-    'Put the {subject} in front of me and this is what I’d order.',
+    'Put the {subject} in front of me and I’d order {aStyle}.',
     'With the {subject}, {aStyle} is the first thing I’d reach for.',
-    'For the {subject}, I’d start right here.',
+    'For the {subject}, I’d start with {aStyle}.',
   ],
   flavor: [
-    'Start here for {subject}.',
-    'When someone asks for {subject}, my hand goes to this tap first.',
+    'For {subject}, start with {aStyle}.',
+    'You asked for {subject}, and that’s {aStyle} all over.',
+    'When someone asks for {subject}, my hand goes to the {style} tap first.',
     'For {subject}, it’s hard to beat {aStyle}.',
-    'Ask me for {subject} and this is what lands in front of you.',
+    'Ask me for {subject} and {aStyle} is what lands in front of you.',
   ],
   occasion: [
-    '{subject}, my first thought is something {detail}.',
-    'I’d start with something {detail} {subject}.',
+    '{subject}, my first thought is something {detail}, like {aStyle}.',
+    'I’d want something {detail} {subject}, so start with {aStyle}.',
   ],
-  drink: ['This is the first glass I hand to {subject} drinkers, because of the {detail}.'],
-  orderedStyle: ['{subject} it is, and this is where I’d start.'],
+  drink: [
+    '{aStyle} is the first glass I hand to {subject} drinkers, because of the {detail}.',
+    'Coming from your {subject}, try {aStyle} for its {detail}.',
+    'What carries over from your {subject} to {aStyle} is the {detail}.',
+  ],
+  orderedStyle: [
+    'For {subject}, I’d start with {aStyle}.',
+    'Going by your mention of {subject}, my first pour is {aStyle}.',
+  ],
+  excludedStyle: [
+    'With {subject} off the table, I’d pour you {aStyle}.',
+    'You ruled out {subject}, so try {aStyle} instead.',
+  ],
+  flavorAbsent: [
+    'To keep clear of {subject}, I’d pour you {aStyle}.',
+    'You won’t run into any {subject} in {aStyle}.',
+  ],
+  flavorRestrained: [
+    'To keep the {subject} down, I’d start with {aStyle}.',
+    '{aStyle} goes easy on the {subject}, as you asked.',
+  ],
+  neighbor: [
+    'From {subject}, the natural next glass is {aStyle}.',
+    'If you know {subject}, you’ll find plenty that’s familiar in {aStyle}.',
+  ],
+  limit: [
+    'At about {detail}, {aStyle} fits your number.',
+    '{aStyle} usually runs about {detail}, so you’re within bounds.',
+  ],
+  strength: ['I’d go with {aStyle}, which usually lands around {detail}.'],
 };
 
 export const LATER_PICK_PHRASINGS: Partial<Phrasings> = {

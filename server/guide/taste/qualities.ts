@@ -21,6 +21,7 @@ type Quality = {
   isDelivered?: Predicate;
 };
 
+export const LOW_ALCOHOL_MAX_ABV = 4.5;
 const MAX_TRAIT = 5;
 const CLAIM_THRESHOLD = 0.6;
 const HAZY_STYLE_IDS: readonly StyleId[] = ['hazy-ipa', 'hefeweizen', 'witbier', 'dunkelweizen'];
@@ -174,7 +175,7 @@ const OVERALL_QUALITIES = {
     noun: 'color',
     adjective: 'dark',
     measure: (style) => rescale(getSrm(style), 2, 26),
-    isNoticeable: (style) => getSrm(style) > 12,
+    isNoticeable: (style) => getSrm(style) > 10,
     isDelivered: (style) => getSrm(style) >= 17,
   },
   pale: {
@@ -197,26 +198,26 @@ const OVERALL_QUALITIES = {
     noun: 'alcohol',
     adjective: 'strong',
     measure: (style) => rescale(getAbv(style), 2.5, 10),
-    isNoticeable: (style) => getAbv(style) > 5.5,
+    isNoticeable: (style) => getAbv(style) > 5,
     isDelivered: (style) => getAbv(style) >= 7,
   },
   lowAlcohol: {
     noun: 'restraint',
     adjective: 'low in alcohol',
     measure: (style) => rescale(getAbv(style), 6.5, 3.2),
-    isDelivered: (style) => getAbv(style) <= 4.5,
+    isDelivered: (style) => getAbv(style) <= LOW_ALCOHOL_MAX_ABV,
   },
   heavy: {
     noun: 'weight',
     adjective: 'rich',
     measure: measureWeight,
-    isNoticeable: (style) => style.traits.body >= 4 || getAbv(style) > 6,
+    isNoticeable: (style) => style.traits.body >= 4 || getAbv(style) > 5.5,
   },
   light: {
     noun: 'lightness',
     adjective: 'light',
     measure: (style) => 1 - measureWeight(style),
-    isDelivered: (style) => style.traits.body <= 3 && getAbv(style) <= 5.5,
+    isDelivered: (style) => style.traits.body <= 3 && getAbv(style) <= 5,
   },
   refreshing: {
     noun: 'refreshment',

@@ -12,7 +12,7 @@ export const FRUIT_FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'citrusy, zesty',
     nouns: 'citrus',
-    paraphrases: 'zest, citrussy',
+    paraphrases: 'zest, citrussy, citrus peel, citrus rind',
     qualities: ['citrus'],
     picks: [
       'witbier',
@@ -27,7 +27,7 @@ export const FRUIT_FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'pithy',
     nouns: 'grapefruit',
-    paraphrases: 'pith, pomelo',
+    paraphrases: 'pith, pomelo, grapefruit peel, grapefruit rind',
     qualities: ['citrus', 'hoppy'],
     picks: ['american-ipa', 'american-pale-ale', 'session-ipa', 'double-ipa', 'hazy-ipa'],
   },
@@ -40,7 +40,7 @@ export const FRUIT_FLAVORS: readonly FlavorEntry[] = [
   {
     adjectives: 'lemony',
     nouns: 'lemon, lime, yuzu',
-    paraphrases: 'limey, key lime',
+    paraphrases: 'limey, key lime, lemon peel, lemon rind, lime peel, lime rind',
     qualities: ['citrus', 'tart'],
     picks: ['berliner-weisse', 'gose', 'witbier', 'saison', 'gueuze'],
   },

@@ -38,10 +38,10 @@ export const CUES = {
     half as, easy on the, light on, light on the, tone down, dial down, dial back, reduced,
     little to no, little or no, not much, not a lot of, go easy on, go light on, ease up on,
     ease off, cut back on, hold back on, back off, turn down the, barely any, hardly any,
-    next to no, almost no`,
+    next to no, almost no, gentle with, gentle on, easy with, careful with, sparing with`,
   least: `least, lowest, the least amount of, as little, absolute minimum, lowest possible`,
   /** Asks for less of the terms before it. */
-  reduction: `to a minimum, at a minimum, in check, under control, at bay, out of it, out of my beer,
+  reduction: `to a minimum, at a minimum, in check, under control, at bay, out of it, out of this, sensible, reasonable, modest, manageable, out of my beer,
     out of my glass, dialed down, dialed back, dialled down, dialled back, turned down, toned down,
     in the background, in moderation, on the low side, on the low end, as low as possible`,
   more: 'more, most, higher, highest, step up in',
@@ -116,7 +116,8 @@ export const CUES = {
     guess, light of, dry run, hop over, cabin fever, parked, parking, booked, booking, carded,
     presentation, showered, living, lived, falling, marked, stocking, next week, next month,
     next weekend, next door, next day, next morning, too pricey, too expensive, too dear,
-    too hard to find, too hard to get, too rare, too far away, boxed`,
+    too hard to find, too hard to get, too rare, too far away, boxed, as hell, the hell, hell of,
+    hell yes, hell yeah, like hell, from hell, soaked in, drenched in`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';
@@ -179,3 +180,9 @@ export const FOREIGN_WORDS: TermList = `una, uno, que, quiero, quisiera, cerveza
 export const INFORMAL_WORDS: TermList = `that's, there's, here's, they're, they've, you're, you've,
   you'd, you'll, we've, she's, who's, let's, haven't, hasn't, hadn't, weren't, y'all, gonna, gotta,
   lemme, tryna, whatcha, haha, lmao, asap, fyi, imo, btw, omg, tmrw, tonite, recs, bday, bruh`;
+
+/** Words that ask for the low end of a scale named in their clause: "the gentlest, alcohol wise". */
+export const LOW_DEGREE_WORDS: TermList = `gentle, gentler, gentlest, mild, milder, mildest, light,
+  lighter, lightest, low, lower, lowest, small, smaller, smallest, weak, weaker, weakest, easy,
+  easier, easiest, kindest, softest, tame, tamest, tiny, tiniest, bottom, minimum, forgiving,
+  watching, limiting, careful, mindful, safest`;

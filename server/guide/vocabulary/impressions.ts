@@ -156,7 +156,8 @@ export const IMPRESSIONS: readonly FlavorEntry[] = [
   },
   {
     adjectives: 'unusual, weird, strange, wild, unique, offbeat, exotic, quirky',
-    paraphrases: `weirdest, strangest, wildest, craziest, oddest, odd, oddball, bizarre,
+    paraphrases: `bored of everything, bored of the usual, bored of my usual, tired of the usual,
+      sick of the usual, bored with everything, weirdest, strangest, wildest, craziest, oddest, odd, oddball, bizarre,
       out there, off the wall, left field, off the beaten path, off the beaten track, obscure,
       rare beer, experimental, challenge me, challenging, blow my mind, curveball, unexpected,
       unconventional, acquired taste, polarizing, divisive, tried everything, had everything,

@@ -80,7 +80,8 @@ export const OPINION_CUES = {
     noses up at, pulled a face at, made a face at, complained about, complains about, moans about,
     moaned about, rants about, wasn't impressed by, wasn't impressed with, wouldn't touch,
     wouldn't drink, nobody likes, no one likes, nobody wants, no one wants, nobody here likes,
-    none of us like, none of us likes, neither of us likes, neither of us like, none of them like`,
+    none of us like, none of us likes, neither of us likes, neither of us like, none of them like,
+    clear of, well clear, month off, week off, time off, holiday from, vacation from, rest from`,
   /** Negates the terms before it, or else the ones that follow. */
   rejection: `not my thing, isn't my thing, aren't my thing, wasn't my thing, ain't my thing,
     never been my thing, not for me, isn't for me, aren't for me, wasn't for me, not my style,
