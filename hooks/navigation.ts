@@ -15,7 +15,7 @@ export function goBack(): void {
 }
 
 export function openStyle(styleId: StyleId, source: StyleViewSource): void {
-  router.push({ pathname: '/style/[id]', params: { id: styleId, source } });
+  router.navigate({ pathname: '/style/[id]', params: { id: styleId, source } });
 }
 
 export function openEntry(entryId: string): void {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { createBlankFields, findResumableDraft } from '@/data/journal/formFields';
+import { createBlankFields, findResumableDraft, getPrefillKey } from '@/data/journal/formFields';
 import type { EntryFields, TastingEntry } from '@/data/journal/types';
 import { hasSameFields, validateEntryFields, type EntryErrors } from '@/data/journal/validation';
 import { t } from '@/i18n';
@@ -36,12 +36,18 @@ function createFormState(entryId: string, fields: EntryFields): FormState {
   };
 }
 
+/** A missing value is an error only once the user has tried to save. */
+function omitRequiredErrors(errors: EntryErrors): EntryErrors {
+  return Object.fromEntries(Object.entries(errors).filter(([, code]) => code !== 'required'));
+}
+
 /** The entry form's values, validation, draft and saving. `target` is read once, at mount. */
 export function useEntryForm(initialTarget: EntryFormTarget) {
   const { journal, draft, stampLanding, services, track } = useStores();
   const today = useToday();
   const [target] = useState(initialTarget);
   const original = target.mode === 'edit' ? target.entry : undefined;
+  const prefillKey = target.mode === 'new' ? getPrefillKey(target.prefill) : '';
   /** Stays set after a successful save, so repeated taps save and navigate only once. */
   const submittedEntryIdRef = useRef<string | null>(null);
 
@@ -58,9 +64,7 @@ export function useEntryForm(initialTarget: EntryFormTarget) {
             ...target.prefill,
           });
     const savedDraft =
-      target.mode === 'edit'
-        ? drafts[target.entry.id]
-        : findResumableDraft(newDrafts, target.prefill);
+      target.mode === 'edit' ? drafts[target.entry.id] : findResumableDraft(newDrafts, prefillKey);
     return savedDraft ? { ...blankState, ...savedDraft, isDraftRestored: true } : blankState;
   });
   const { entryId, initialFields, fields } = state;
@@ -86,10 +90,12 @@ export function useEntryForm(initialTarget: EntryFormTarget) {
   function updateFields(patch: Partial<EntryFields>) {
     const nextFields = { ...fields, ...patch };
     setState((current) => ({ ...current, fields: { ...current.fields, ...patch } }));
-    if (hasSameFields(nextFields, initialFields)) return removeDraft();
+    // A date alone is not a draft of a new entry: resumed days later, it would misdate a tasting.
+    const comparedFields = original ? nextFields : { ...nextFields, date: initialFields.date };
+    if (hasSameFields(comparedFields, initialFields)) return removeDraft();
     draft
       .getState()
-      .saveDraft(draftKey, { entryId, fields: nextFields })
+      .saveDraft(draftKey, { entryId, fields: nextFields, prefillKey })
       .catch(() => patchState({ storageError: t('journal.form.draftFailed') }));
   }
 
@@ -98,24 +104,24 @@ export function useEntryForm(initialTarget: EntryFormTarget) {
     setState(createFormState(entryId, initialFields));
   }
 
-  /** Resolves to the saved entry, or to null if validation or storage failed. */
-  async function saveEntry(onInvalid: (errors: EntryErrors) => void): Promise<TastingEntry | null> {
-    if (submittedEntryIdRef.current === entryId) return null;
+  /** Resolves to false if validation or storage failed. */
+  async function saveEntry(onInvalid: (errors: EntryErrors) => void): Promise<boolean> {
+    if (submittedEntryIdRef.current === entryId) return false;
     if (Object.keys(errors).length > 0) {
       patchState({ areErrorsVisible: true });
       onInvalid(errors);
-      return null;
+      return false;
     }
     submittedEntryIdRef.current = entryId;
     try {
-      const { entry, earnedFamilyIds } = await journal.getState().saveEntry(entryId, fields);
+      const { earnedFamilyIds } = await journal.getState().saveEntry(entryId, fields);
       removeDraft();
       if (earnedFamilyIds[0]) stampLanding.getState().setFamilyId(earnedFamilyIds[0]);
-      return entry;
+      return true;
     } catch (error) {
       submittedEntryIdRef.current = null;
       patchState({ storageError: describeStorageError(error) });
-      return null;
+      return false;
     }
   }
 
@@ -132,7 +138,7 @@ export function useEntryForm(initialTarget: EntryFormTarget) {
   return {
     original,
     fields,
-    errors: state.areErrorsVisible ? errors : {},
+    errors: state.areErrorsVisible ? errors : omitRequiredErrors(errors),
     isDraftRestored: state.isDraftRestored,
     storageError: state.storageError,
     updateFields,

@@ -12,7 +12,12 @@ import { getFailedLoadState, type Loadable, LOADED, LOADING } from './loadStatus
 
 export const NEW_DRAFT_KEY_PREFIX = 'new:';
 
-type Draft = { entryId: string; fields: EntryFields };
+type Draft = {
+  entryId: string;
+  fields: EntryFields;
+  /** Identifies what the form of a new entry was opened with. */
+  prefillKey?: string;
+};
 
 type Drafts = Record<string, Draft>;
 

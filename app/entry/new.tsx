@@ -3,16 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { EntryFormScreen } from '@/components/journal/form/EntryFormScreen';
 import { findStyle } from '@/data/catalog';
 import { getBeerFields } from '@/data/journal/formFields';
-import { useStores } from '@/hooks/useStores';
+import { useJournalStore } from '@/hooks/useStores';
 
 export default function NewEntryRoute() {
   const { styleId, sourceEntryId } = useLocalSearchParams<{
     styleId?: string;
     sourceEntryId?: string;
   }>();
-  const { journal } = useStores();
-  const sourceEntry =
-    sourceEntryId && journal.getState().entries.find(({ id }) => id === sourceEntryId);
+  const isJournalLoading = useJournalStore((state) => state.status === 'loading');
+  const sourceEntry = useJournalStore(
+    (state) => sourceEntryId && state.entries.find(({ id }) => id === sourceEntryId),
+  );
+  if (sourceEntryId && isJournalLoading) return null;
 
   if (sourceEntry)
     return (

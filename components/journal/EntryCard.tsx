@@ -37,7 +37,7 @@ export function EntryCard({ entry, ...touchableProps }: TouchableProps & { entry
       <StyleThumbnail beerStyle={beerStyle} width={60} height={76} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+          <Text variant="cardTitle" style={styles.name}>
             {entry.beerName}
           </Text>
           {entry.rating !== null && (

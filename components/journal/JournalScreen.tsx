@@ -74,6 +74,11 @@ export function JournalScreen() {
                 testID: 'journal-add',
                 onPress: openNewEntry,
               },
+              {
+                label: t('journal.empty.import'),
+                variant: 'secondary',
+                onPress: () => router.navigate('/settings/import'),
+              },
             ]}
           />
         </ScrollContent>

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { ScreenKind } from '@/components/ui/Banner';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useStores } from '@/hooks/useStores';
 import { t } from '@/i18n';
 
 import {
@@ -20,10 +21,13 @@ type DeferredScreenProps = {
 
 export function DeferredScreen({ title, kind, render }: DeferredScreenProps) {
   const { components, hasFailed } = useDeferredComponents();
+  const { connectivity } = useStores().services;
 
   useEffect(() => {
-    if (!components) void loadDeferredComponents();
-  }, [components]);
+    if (components) return;
+    void loadDeferredComponents();
+    return connectivity.subscribe(loadDeferredComponents);
+  }, [components, connectivity]);
 
   if (components) return render(components);
   return (

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CENTERED_COLUMN, RADII, SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -13,6 +13,7 @@ import { SCROLL_KEYBOARD_PROPS } from './ScrollContent';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 160;
+const DISMISS_DISTANCE = 80;
 
 type SheetProps = {
   title: string;
@@ -28,6 +29,16 @@ export function Sheet({ title, onClose, searchField, footer, children }: SheetPr
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const translateY = useSpring(0, SLIDE_DISTANCE);
+  const dragToDismiss = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
+        onPanResponderEnd: (_event, { dy }) =>
+          dy > DISMISS_DISTANCE ? onClose() : translateY.setValue(0),
+      }),
+    [translateY, onClose],
+  );
 
   return (
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
@@ -43,7 +54,8 @@ export function Sheet({ title, onClose, searchField, footer, children }: SheetPr
           },
         ]}
       >
-        <View style={styles.header}>
+        <View style={styles.header} {...dragToDismiss.panHandlers}>
+          <View style={[styles.grabber, { backgroundColor: colors.track }]} />
           <Text variant="heading" headingLevel={1} style={styles.title}>
             {title}
           </Text>
@@ -75,7 +87,16 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingTop: SPACING.sm,
   },
-  title: { flex: 1 },
+  grabber: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: RADII.pill,
+  },
+  title: { flex: 1, userSelect: 'none' },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { formatRating } from '@/i18n/format';
 import { playHaptic } from '@/services/device/haptics';
 
+import { recordTap } from './repeatTap';
 import { Stars } from './Stars';
 
 const RATING_STEP = 0.5;
@@ -73,9 +74,10 @@ export function StarInput({ rating, onChange, testID }: StarInputProps) {
     if (gesture.kind === 'scrub') changeRating(getRatingAtOffset(pageX - gesture.controlLeft));
   }
 
-  function handleTouchEnd() {
+  function handleTouchEnd(event: GestureResponderEvent) {
     const { kind, startX, controlLeft } = gestureRef.current;
-    if (kind === 'tap') changeRating(getRatingAtOffset(startX - controlLeft));
+    if (kind === 'tap' && !recordTap(event).isRepeat)
+      changeRating(getRatingAtOffset(startX - controlLeft));
   }
 
   return (

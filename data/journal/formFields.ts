@@ -11,13 +11,15 @@ export function getBeerFields({ beerName, brewery, styleId }: EntryFields): Part
   return { beerName, brewery, styleId };
 }
 
-/** Returns the latest of `drafts` that agrees with every prefilled field. */
-export function findResumableDraft<Draft extends { fields: EntryFields }>(
+export function getPrefillKey(prefill: Partial<EntryFields>): string {
+  return Object.values(prefill).join('\n');
+}
+
+/** Returns the latest draft with the same prefill. A form without a prefill resumes any draft. */
+export function findResumableDraft<Draft extends { prefillKey?: string }>(
   drafts: readonly Draft[],
-  prefill: Partial<EntryFields>,
+  prefillKey: string,
 ): Draft | undefined {
-  const fieldNames = Object.keys(prefill) as (keyof EntryFields)[];
-  return drafts.findLast(({ fields }) =>
-    fieldNames.every((name) => fields[name] === prefill[name]),
-  );
+  const matchingDraft = drafts.findLast((draft) => draft.prefillKey === prefillKey);
+  return matchingDraft ?? (prefillKey === '' ? drafts.at(-1) : undefined);
 }

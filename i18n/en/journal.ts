@@ -5,6 +5,7 @@ export const journal = {
   resultCount: '{{count, number}} of {{total, number}} tastings',
   empty: {
     title: 'No tastings yet',
+    import: 'Import or restore',
     message:
       'A name and a rating are all it takes. Your journal stays on this device and works with no signal.',
   },
@@ -68,7 +69,7 @@ export const journal = {
     previousTasting: 'You had this in {{month}}',
     save: 'Save',
     saveAndAddAnother: 'Save and add another',
-    saved: 'Saved “{{name}}”',
+    saved: 'Tasting saved',
     logAgain: 'Log again',
     delete: 'Delete tasting',
     draftRestored: 'Picked up where you left off.',

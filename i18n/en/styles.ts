@@ -74,6 +74,7 @@ export const styles = {
       name: 'Bitterness',
       unit: 'IBU',
       value: '{{value}} IBU',
+      openValue: '{{value}}+ IBU',
       explanation:
         'International Bitterness Units measure the bitter compounds that hops leave in a beer. Under 25 is gentle and over 50 is bold, though sweetness can hide a lot of it.',
     },
@@ -81,6 +82,7 @@ export const styles = {
       name: 'Strength',
       unit: 'ABV',
       value: '{{value}}%',
+      openValue: '{{value}}%+',
       explanation:
         'Alcohol by volume. An everyday beer is about 5%, so a glass at 10% counts as two.',
     },
@@ -88,6 +90,7 @@ export const styles = {
       name: 'Color',
       unit: 'SRM',
       value: '{{value}} SRM',
+      openValue: '{{value}}+ SRM',
       explanation:
         'The Standard Reference Method grades color, from 2 (straw) through 12 (copper) to 40 (black). Darker doesn’t mean stronger.',
     },

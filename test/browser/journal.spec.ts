@@ -144,3 +144,12 @@ test('the oldest of 200 entries is reached by scrolling, with few rows mounted',
   }).toPass({ intervals: [0] });
   expect(await page.getByTestId('entry-row').count()).toBeLessThan(80);
 });
+
+test('a double tap on "Save and add another" shows no error on the next form', async ({ page }) => {
+  await openApp(page, { path: '/entry/new' });
+  await page.getByTestId('entry-name').fill('Low Tide');
+  await tapStar(page, 4);
+  await page.getByTestId('entry-add-another').dblclick({ delay: 40 });
+  await expect(page.getByTestId('entry-name')).toHaveValue('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});

@@ -77,3 +77,21 @@ test('a flavor on a nested Style detail returns to the filtered list', async ({ 
   await expect(getVisibleText(page, '1 of 50 styles')).toBeVisible();
   await expect(page.getByTestId('style-card-gose')).toBeInViewport();
 });
+
+test('Back from a nearby style returns to the previous style', async ({ page }) => {
+  await openApp(page, { path: '/style/berliner-weisse' });
+  await getButton(page, 'Gose').click();
+  await page.getByRole('heading', { name: 'Gose' }).waitFor();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Berliner Weisse' })).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Flavor').click();
+  await page.getByRole('heading', { name: 'Flavor' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 700, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -173,6 +173,23 @@ describe('drafts', () => {
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('Low Ti');
   });
 
+  test('a draft resumes at its style even after the style was removed from it', async () => {
+    await renderApp({ url: '/style/gose' });
+    await pressButton('Log a tasting');
+    await pressButton('Remove style: Gose');
+    await abandonEntry('Low Ti');
+    await pressButton('Log a tasting');
+    expect(screen.getByTestId('entry-name')).toHaveDisplayValue('Low Ti');
+  });
+
+  test('a changed date alone is not kept as a draft', async () => {
+    await openNewEntry();
+    await pressElement(screen.getByRole('radio', { name: 'Yesterday' }));
+    await pressButton('Close');
+    await pressElement(screen.getByTestId('journal-add'));
+    expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+  });
+
   test('Discard empties a restored draft', async () => {
     await openNewEntry();
     await abandonEntry('Low Ti');

@@ -48,6 +48,7 @@ function PastBeerSuggestions({ form }: { form: EntryForm }) {
         <Chip
           key={entry.id}
           testID="beer-suggestion"
+          pillStyle={styles.suggestion}
           label={[entry.beerName, entry.brewery].filter(Boolean).join(' · ')}
           onPress={() => form.updateFields(getBeerFields(entry))}
         />
@@ -68,6 +69,7 @@ function BrewerySuggestions({ form }: { form: EntryForm }) {
           <Chip
             key={suggestion}
             label={suggestion}
+            pillStyle={styles.suggestion}
             onPress={() => form.updateFields({ brewery: suggestion })}
           />
         ))}
@@ -125,4 +127,7 @@ export function BeerCard({
   );
 }
 
-const styles = StyleSheet.create({ fieldWithSuggestions: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  fieldWithSuggestions: { gap: SPACING.xs },
+  suggestion: { maxWidth: 260 },
+});

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { Keyboard, useWindowDimensions, type ScrollView, type TextInput } from 'react-native';
 
 import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -21,11 +21,17 @@ import { NoteField } from './NoteField';
 import { RatingCard } from './RatingCard';
 import { SavedEntryActions } from './SavedEntryActions';
 
+/** In a shorter window, a row of stars above the keyboard would leave no room for the field. */
+const MIN_HEIGHT_FOR_KEYBOARD_STARS = 640;
+
 export function EntryFormScreen({ target }: { target: EntryFormTarget }) {
   const form = useEntryForm(target);
   const showMessage = useSnackbarStore((state) => state.showMessage);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const hasKeyboardStars =
+    isKeyboardVisible && !isNoteFocused && height / fontScale >= MIN_HEIGHT_FOR_KEYBOARD_STARS;
   const scrollRef = useRef<ScrollView>(null);
   const nameInputRef = useRef<TextInput>(null);
 
@@ -41,9 +47,9 @@ export function EntryFormScreen({ target }: { target: EntryFormTarget }) {
   }
 
   async function saveEntry(onSaved: () => void) {
-    const entry = await form.saveEntry(revealFirstError);
-    if (!entry) return;
-    showMessage({ text: t('journal.form.saved', { name: entry.beerName }) });
+    const isSaved = await form.saveEntry(revealFirstError);
+    if (!isSaved) return;
+    showMessage({ text: t('journal.form.saved') });
     onSaved();
   }
 
@@ -55,12 +61,14 @@ export function EntryFormScreen({ target }: { target: EntryFormTarget }) {
   const saveButton: ButtonProps = {
     label: t('journal.form.save'),
     testID: 'entry-save',
+    ignoresRepeatTap: true,
     onPress: () => saveEntry(goBack),
   };
   const addAnotherButton: ButtonProps = {
     label: t('journal.form.saveAndAddAnother'),
     variant: 'secondary',
     testID: 'entry-add-another',
+    ignoresRepeatTap: true,
     onPress: () => saveEntry(startNextEntry),
   };
 
@@ -68,7 +76,7 @@ export function EntryFormScreen({ target }: { target: EntryFormTarget }) {
     <>
       {form.storageError !== null && <Notice isError message={form.storageError} />}
       {/* The keyboard covers the rating card, so the stars are repeated directly above it. */}
-      {isKeyboardVisible && !isNoteFocused && (
+      {hasKeyboardStars && (
         <StarInput
           rating={form.fields.rating}
           onChange={(rating) => form.updateFields({ rating })}

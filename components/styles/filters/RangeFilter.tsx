@@ -55,8 +55,8 @@ export function RangeFilter({ metric, filters, context }: FilterOptionsProps & {
         </ChipGroup>
         {(['min', 'max'] as const).map((bound) => {
           const value = range[bound];
-          const openEndSuffix = value === scale.max ? '+' : '';
-          const valueText = t(`styles.metrics.${metric}.value`, { value }) + openEndSuffix;
+          const valueKey = value === scale.max ? 'openValue' : 'value';
+          const valueText = t(`styles.metrics.${metric}.${valueKey}`, { value });
           return (
             <View key={bound} style={styles.sliderRow}>
               <Text
