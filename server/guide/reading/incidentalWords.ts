@@ -6,7 +6,7 @@ import { PREDICATE_VERBS } from '../vocabulary/sentiment';
 import { isCue } from './cues';
 import { isEnglishWord } from './dictionary';
 import type { Match } from './types';
-import { createWordSet } from './words';
+import { createWordSet, splitTerms } from './words';
 
 /** How many matches on either side of a flavor word can show that it is about taste. */
 const NEIGHBOR_COUNT = 3;
@@ -15,7 +15,7 @@ const MIN_NOUN_LENGTH = 4;
 
 const nonBeerNouns = createWordSet(NON_BEER_NOUNS);
 const literalTerms = new Set(
-  [...createWordSet(LITERAL_TERMS)].flatMap((term) => [term, pluralize.plural(term)]),
+  splitTerms(LITERAL_TERMS).flatMap((term) => [term, pluralize.plural(term)]),
 );
 const tasteCompanions = createWordSet(
   [TASTE_COMPANIONS, BARRIER_WORDS, FILLER_WORDS, LINKING_WORDS, PRONOUNS, PREDICATE_VERBS].join(),

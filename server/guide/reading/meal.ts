@@ -52,10 +52,13 @@ export function readMeal(mentions: readonly FoodMention[], tokens: readonly Toke
     // A detached description, as in "the curry is spicy", belongs to the main dish.
     const label = getDishLabel(isNamed(dish) ? dish : (mainDish ?? dish));
     return dish.map(({ entry, tokenIndex }) => {
-      const isSide = sidesIndex >= 0 && tokenIndex > sidesIndex;
+      const text = tokens[tokenIndex]?.text ?? '';
+      const isSide =
+        (sidesIndex >= 0 && tokenIndex > sidesIndex) ||
+        (dish !== mainDish && text.endsWith(' sauce'));
       const isLaterDish = dish !== mainDish && isNamed(dish);
       const factor = (isSide ? ACCOMPANIMENT_FACTOR : 1) * (isLaterDish ? LATER_DISH_FACTOR : 1);
-      const term = pluralize.singular(tokens[tokenIndex]?.text ?? '').replaceAll(' ', '');
+      const term = pluralize.singular(text).replaceAll(' ', '');
       return { term, label, entry, share: PROMINENCE_WEIGHTS[entry.prominence] * factor };
     });
   });

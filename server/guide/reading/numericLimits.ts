@@ -1,11 +1,7 @@
 import type { Metric } from '@/data/styleMetrics';
 
+import { normalizeNumbers } from './numerals';
 import type { NumericLimit } from './types';
-
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
-  ' ',
-);
-const NUMBER_WORD = new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g');
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d{1,2})?`;
 const UNIT = String.raw`(?:%|(?:percent|per cent|pct|abv|ibus?|srm)\b)`;
@@ -17,27 +13,28 @@ const QUANTITY = new RegExp(
 const CONTEXT_LENGTH = 48;
 const APPROXIMATION = '(?: (?:about|around|like|say|roughly|maybe|a|the|of|is|at))* ?$';
 const BELOW = new RegExp(
-  `(?:\\b(?:under|below|beneath|shy of|short of|inside|sub-?|(?:less|lower|weaker|lighter|fewer) th[ae]n|south of)|<)${APPROXIMATION}`,
+  `(?:\\b(?:under|below|beneath|shy of|short of|inside|(?:this|right|low|safe) side of|sub-?|(?:less|lower|weaker|lighter|fewer) th[ae]n|south of)|<)${APPROXIMATION}`,
 );
 const ABOVE = new RegExp(
   `(?:\\b(?:over|above|past|beyond|top(?:ping)?|cross(?:ing)?|break(?:ing)?|in excess of|exceed(?:s|ing)?|(?:more|higher|stronger|greater|bigger|heavier) th[ae]n|north of)|>)${APPROXIMATION}`,
 );
 const AT_MOST = new RegExp(
-  `(?:\\b(?:max(?:imum)?|at most|up to|cap(?:ped)?(?: it)?|limit|ceiling|within|(?:tops?|taps?|max(?:es)?) out|stop|stops|draw the line|cut ?off|at or (?:below|under)|as high as|(?:limit|max|cap)(?: [a-z]+){1,4} is|only (?:handle|manage|allows?))(?: abv| ibus?)?:?|<=|≤)${APPROXIMATION}`,
+  `(?:\\b(?:max(?:imum)?|at most|up to|cap(?:ped)?(?: it)?|limit|ceiling|within|(?:tops?|taps?|max(?:es)?) out|stop|stops|draw the line|cut ?offs?|at or (?:below|under)|as high as|(?:limit|max|cap)(?: [a-z]+){1,4} is|only (?:handle|manage|allows?))(?: abv| ibus?)?:?|<=|≤)${APPROXIMATION}`,
 );
 const AT_LEAST = new RegExp(
-  `(?:\\b(?:min(?:imum)?|at ?least|upwards?|starting|floor|at or (?:above|over))(?: abv| ibus?)?:?|>=|≥)${APPROXIMATION}`,
+  `(?:\\b(?:min(?:imum)?|at ?least|upwards?|starting|floor|to clear|clears|at or (?:above|over))(?: abv| ibus?)?:?|>=|≥)${APPROXIMATION}`,
 );
 const AT_MOST_SUFFIX =
-  /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter|fewer|south|down|no (?:more|higher|stronger))|at (?:a push|the outside)|is (?:plenty|as (?:high|strong|far) as)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
+  /^,? ?(?:tops|max(?:imum)?|at (?:the )?(?:very )?most|(?:or|and) (?:less|under|below|lower|weaker|lighter|fewer|south|down|(?:no|not a \w+) (?:more|higher|stronger|over))|(?:\w+ ){0,3}not (?:above|over|more|higher)(?= ?$|[,.])|at (?:a push|the outside)|is (?:plenty|the most|the highest|the strongest|(?:my|the) (?:hard )?(?:stop|line|cut ?off|top)|where i (?:stop|draw|tap)|as (?:high|strong|far) as)|(?:is )?(?:my |the )?(?:absolute |upper |hard )?(?:limit|ceiling|cap|max))\b/;
 const AT_LEAST_SUFFIX =
-  /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the )?least|(?:or|and) (?:more|over|above|higher|stronger|bigger|better|greater|beyond|north|up(?:wards)?)|upwards|(?:is )?(?:my |the )?(?:floor|minimum)|or (?:dont bother|nothing|go home|bust))\b)/;
+  /^ ?(?:\+|(?:plus|min(?:imum)?|at (?:the |a )?(?:very |bare )?(?:least|minimum)|(?:or|and) (?:more|over|above|higher|stronger|bigger|better|greater|beyond|north|up(?:wards?)?)|upwards|(?:is )?(?:my |the )?(?:floor|minimum|starting point)|or (?:dont bother|nothing|go home|bust))\b)/;
 const COMPLAINTS = [
   '(?:is|are|was|gets|would be) (?:way |just |a bit )?(?:too \\w+|out|a no|off (?:limits|the table)|not for me|pointless|water)',
   '(?:will |would |just )?(?:knock|wreck|floor|ruin|flatten|kill|destroy|put|give|make|leave)s? me',
   'goes (?:straight )?to my head',
-  '(?:is|are) (?:a )?(?:dealbreaker|hard no|no go|beyond me|pushing it|overkill)',
-  'and im (?:done|out|asleep|gone)',
+  '(?:is|are) (?:a |already |really )?(?:dealbreaker|hard no|no go|beyond me|pushing it|overkill)',
+  'and im (?:done|out|asleep|gone|on the floor|under the table|useless|wrecked|toast|finished)',
+  '(?:then |just )?(?:forget it|dont bother|no thanks|count me out|im out|im not interested|ill pass|i pass|i dont want|i wont|i cant)',
 ];
 const EXCESS_SUFFIX = new RegExp(`^ (?:${COMPLAINTS.join('|')})\\b(?! happy)`);
 /** A complaint later in the sentence, as in "the last one was 9% and way too much". */
@@ -50,7 +47,7 @@ const DIRECT_NEGATION = new RegExp(
   `${NEGATIVE_WORD}(?: (?:want|need|like|go|going|be|drop|dip|drink|do|bother|waste|give|show|suggest|offer|bring|recommend|pour|touch|interested|point|even|really|me|us|my|time|with|in|on|to|it|a|any|anything|stuff|beers?|thats))* $`,
 );
 const REJECTED_QUANTITY =
-  /\b(?:no|not|nothing|none of|without|avoid|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being|anything|in|at|thats))* $/;
+  /\b(?:no|not|nothing|none of|without|avoid|(?:dont|cant) (?:want|need|do|handle)|(?:sick|tired) of)(?: (?:an?|the|those|these|some|any|another|more|being|anything|in|at|thats?|reach(?:es|ing)|hit(?:s|ting)|touch(?:es|ing)))* $/;
 const GENERIC_SUBJECT =
   /(?:^|[.,!?;] |\b(?:but|and|because|as) )(?:anything|everything|beers?|stuff|much)(?: much| thats)? $/;
 const APPROVAL =
@@ -58,10 +55,13 @@ const APPROVAL =
 const METRIC_NAME = /\b(?:abv|alcohol|strength|ibus?|bitterness|srm)\b/g;
 const PHRASE_END =
   /^(?: ?$| ?[,.!?;)]| (?:please|pls|plz|and|but|with|for|that|if|tho|though|tonight|today|thanks|thx|not?|nothing|nor|so|i|im|ive|as|because|cos|cuz|since|ideally|preferably|something|anything|this|ok|okay|is|would|on me|range|mark)\b)/;
+const HEDGE =
+  /~|\d ?%?-?ish\b|\b(?:about|around|roughly|near|close to|approx\w*|ish|or so|thereabouts|give or take)\b/;
 const NOT_A_STRENGTH =
   /^ (?:dark|cocoa|cacao|chocolate|sure|off|milk|fat|battery|chance|raise|tip)\b/;
 
 const MAX_ABV = 20;
+const MIN_FLOOR_ABV = 7;
 /** Keeps "under 5%" from admitting a style whose midpoint is exactly 5. */
 const STRICT_MARGIN = 0.01;
 const TOLERANCES: Record<Metric, number> = { abv: 0.5, ibu: 8, srm: 4 };
@@ -97,6 +97,17 @@ function readBounds(value: number, before: string, after: string): Bounds | unde
   return AT_MOST_SUFFIX.test(after) ? atMost : undefined;
 }
 
+/**
+ * A strength whose comparison was not understood may still be a limit. People name a low one as a
+ * ceiling and a high one as a floor, so the range extends to the safe side only.
+ */
+function guessStrengthBounds(abv: number): Bounds {
+  const width = 2 * TOLERANCES.abv;
+  return abv < MIN_FLOOR_ABV
+    ? { min: Math.max(0, abv - width), max: abv }
+    : { min: abv, max: abv + width };
+}
+
 function getMetric(name = ''): Metric {
   if (/ibu|bitter/.test(name)) return 'ibu';
   return name === 'srm' ? 'srm' : 'abv';
@@ -127,7 +138,9 @@ function readLimit(quantity: RegExpExecArray, text: string): StatedLimit | undef
   const bounds = readBounds(max, before, after);
   if (second) {
     if (bounds) return { metric, min: Math.min(min, bounds.min), max: bounds.max };
-    return metricName || /between $/.test(before) || after.startsWith(' range')
+    return metricName ||
+      /(?:between|anything from|anywhere from) $/.test(before) ||
+      after.startsWith(' range')
       ? { metric, min, max }
       : undefined;
   }
@@ -136,7 +149,12 @@ function readLimit(quantity: RegExpExecArray, text: string): StatedLimit | undef
   const tolerance = TOLERANCES[metric];
   if (LATER_COMPLAINT.test(after) || REJECTED_QUANTITY.test(before))
     return { metric, min: 0, max: max - 2 * tolerance, isApproximate: true };
-  return { metric, min: Math.max(0, min - tolerance), max: max + tolerance, isApproximate: true };
+  const isHedged = HEDGE.test(before.slice(-CONTEXT_LENGTH / 3) + matched + after);
+  const range =
+    metric === 'abv' && !isHedged
+      ? guessStrengthBounds(max)
+      : { min: Math.max(0, max - tolerance), max: max + tolerance };
+  return { metric, ...range, isApproximate: true };
 }
 
 /** In "I usually drink 8% but tonight 5% tops", the first number is only background. */
@@ -147,26 +165,6 @@ function removeBackground(limits: readonly StatedLimit[]): NumericLimit[] {
   return limits.flatMap(({ isApproximate, ...limit }) =>
     isApproximate && boundedMetrics.has(limit.metric) ? [] : limit,
   );
-}
-
-function normalizeNumbers(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .replace(/[^\S\n]+/g, ' ')
-    .replace(/(?<=[\d%]|percent)-(and|or)-/g, ' $1 ')
-    .replace(/(?<=[\d%]|percent)-(?=plus|max|min)/g, ' ')
-    .replace(/single[- ](?:digits?|figures?)/g, 'under 10')
-    .replace(/double[- ](?:digits?|figures)/g, '9.5% or more')
-    .replace(NUMBER_WORD, (word, _group, index: number, whole: string) => {
-      // "one" and "zero" are far more often a pronoun and a negation than a quantity.
-      const value = NUMBER_WORDS.indexOf(word);
-      return value > 2 || whole.startsWith(' per', index + word.length) ? String(value) : word;
-    })
-    .replace(/(\d)(?:,| point )(\d)(?!\d)/g, '$1.$2')
-    .replace(/(\d)(?: and a half| ?½)/g, '$1.5')
-    .replace(/\b(?:in the|low|mid|high)(?: low| mid| high)?[ -]([3-9])s\b/g, '$1-$1.99%')
-    .replace(/\b([3-9])(?:[ -]point)?[ .-](?:something|x)\b(?= ?(?:%|per|abv))/g, '$1-$1.99');
 }
 
 /** Drops the comparison that ends `text`, so that its "no" or "less" applies to nothing else. */

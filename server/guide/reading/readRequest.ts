@@ -48,7 +48,7 @@ function readTokens(text: string): Token[] {
 export function readRequest(text: string): Reading {
   const { limits, remainder } = extractNumericLimits(describeTemperatures(text));
   const tokens = readTokens(remainder);
-  const mentions = readMentions(tokens);
+  const mentions = readMentions(tokens, 'request');
   const affirmed = mentions.filter(({ stance }) => stance !== 'avoided');
   const styleMentions = filterByKind(mentions, 'styles');
 
@@ -87,7 +87,8 @@ export function isUnreadable(text: string): boolean {
 
 /** Reads the flavors of a journal note. Typos are left alone, since a request carries 20 notes. */
 export function readNote(note: string): Mention<'flavor'>[] {
-  return filterByKind(readMentions(chooseSenses(matchPhrases(splitText(note)))), 'flavor');
+  const tokens = chooseSenses(matchPhrases(splitText(note)));
+  return filterByKind(readMentions(tokens, 'note'), 'flavor');
 }
 
 /** True when `sentence` names a flavor, food, drink, beer, style, limit or a specific occasion. */

@@ -11,6 +11,7 @@ import {
   PERSONAL_OBJECTS,
   POSITIVE_WORDS,
   PREDICATE_VERBS,
+  PREFERENCE_PHRASES,
 } from '../vocabulary/sentiment';
 import type { TermList } from '../vocabulary/types';
 import type { Clause } from './clauses';
@@ -55,9 +56,11 @@ const barrierWords = createWordSet(BARRIER_WORDS);
 const ENDORSEMENT = createPhrasePattern(ENDORSING_PHRASES);
 const FOLLOW_UP = createPhrasePattern(FOLLOW_UP_PHRASES);
 const COMPLAINT_OPENING = createPhrasePattern(COMPLAINT_OPENINGS);
+const PREFERENCE = createPhrasePattern(PREFERENCE_PHRASES);
 const PAST_VERDICT = /^(it|they) ((was|were) like|tasted|smelled|felt|made|gave|left)\b/;
 
-function isPolarizing(mention: Mention): boolean {
+function isPolarizingWish({ mention }: Slot): boolean {
+  if (mention?.stance !== 'wanted') return false;
   if (mention.kind === 'styles') return mention.role !== 'origin';
   return mention.kind === 'flavor' && POLARIZING_QUALITY_IDS.includes(mention.entry.qualities[0]);
 }
@@ -128,9 +131,17 @@ function isNoun({ mention }: Slot): boolean {
   return mention?.kind !== 'flavor' || !mention.isAdjective;
 }
 
+/** True for "wouldn't thank you for an IPA". `before` has the nearest token first. */
+function followsNegatedVerb(before: readonly Slot[]): boolean {
+  const cue = before.find(
+    ({ text, sense }) =>
+      text !== 'for' && (sense ?? barrierWords.has(text)) && !isCue(sense, 'neutral'),
+  );
+  return /^(wouldnt|wont|never|zero)$/.test(cue?.text ?? '');
+}
+
 function isCriticized(slots: readonly Slot[], index: number): boolean {
   const mention = slots[index]?.mention;
-  if (mention?.stance !== 'wanted' || !isPolarizing(mention)) return false;
   const before = slots.slice(Math.max(0, index - MAX_REMARK_LENGTH), index).reverse();
   if (before.some(isRequestCue)) return false;
 
@@ -138,23 +149,36 @@ function isCriticized(slots: readonly Slot[], index: number): boolean {
   const predicateIndex = rest.findIndex((slot) => !continuesSubject(slot));
   const predicate = predicateIndex < 0 ? [] : takeRemark(rest.slice(predicateIndex));
   const opening = takeRemark(before);
+  const remark = [...opening, ...predicate];
+  if (remark.some(isPositive)) return false;
+  if (predicate.length === 0 && followsNegatedVerb(before)) return true;
   // A negation that governs the term has already been applied, so any other governs the remark.
-  const isFavorable = (slot: Slot) => isPositive(slot) || isCue(slot.sense, 'negation');
-  if ([...opening, ...predicate].some(isFavorable)) return false;
+  if (remark.some(({ sense }) => isCue(sense, 'negation'))) return false;
   if (predicate[0]?.text !== 'to' && predicate.some(isNegative)) return true;
   // "Destroy me with hops" is an order, and "exhausting day so a stout" is about the day.
   const hasOtherObject = opening.some(({ text }) => /^(me|so)$/.test(text) || isNonBeerNoun(text));
   if (opening.some(isNegative) && !hasOtherObject) return true;
-  if (COMPLAINT_OPENING.test(joinWords(opening.toReversed()))) return mention.kind === 'flavor';
+  if (COMPLAINT_OPENING.test(joinWords(opening.toReversed()))) return mention?.kind === 'flavor';
 
   if (ENDORSEMENT.test(joinWords(predicate))) return false;
   // People name a particular beer because they like it far more often than not.
-  if (mention.kind === 'styles' && mention.role === 'beer') return false;
+  if (mention?.kind === 'styles' && mention.role === 'beer') return false;
   // "Dark and roasty, tastes like coffee" describes a wish, with or without its comma.
   const isDescription =
     isCue(predicate[0]?.sense, 'taste') && !rest.slice(0, predicateIndex).some(isNoun);
   const isOrder = listWords(before).some((word) => orderWords.has(word));
   return isPredicate(predicate) && !isDescription && !isOrder;
+}
+
+/** True for "sour is where I tap out" before "malty is more my speed". */
+function isOverruledByPreference({ slots }: Clause, next: Clause | undefined): boolean {
+  return (
+    next !== undefined &&
+    PREFERENCE.test(joinWords(next.slots)) &&
+    next.slots.some(({ mention }) => mention?.stance === 'wanted' && isAboutBeer(mention)) &&
+    slots.some(({ text, sense }) => !sense && !isFunctionWord(text)) &&
+    !slots.some((slot) => isRequestCue(slot) || isPositive(slot))
+  );
 }
 
 /** Reads "tried a sour once, it was like vinegar" as "sour was like vinegar". */
@@ -175,7 +199,11 @@ export function findCriticizedTerms(clauses: readonly Clause[]): Mention[] {
   return clauses.flatMap((clause, clauseIndex) => {
     if (clauseIndex <= followUpIndex) return [];
     const slots = resolvePronoun(clause, clauses[clauseIndex - 1]);
-    const index = slots.findIndex((_slot, slotIndex) => isCriticized(slots, slotIndex));
+    const isOverruled = isOverruledByPreference(clause, clauses[clauseIndex + 1]);
+    const index = slots.findIndex(
+      (slot, slotIndex) =>
+        isPolarizingWish(slot) && (isOverruled || isCriticized(slots, slotIndex)),
+    );
     if (index < 0) return [];
     // The terms inside the remark are no wishes either: "IPAs are like chewing a pine tree".
     const remark = takeRemark(slots.slice(index));

@@ -99,6 +99,19 @@ function isSimile(matches: readonly Match[], index: number): boolean {
   );
 }
 
+/** True for the food in "sharp as a Granny Smith", which is not being eaten. */
+function isFigurative(matches: readonly Match[], index: number): boolean {
+  const [flavor, conjunction] = matches
+    .slice(Math.max(0, index - 3), index)
+    .filter(({ text }) => text !== 'a' && text !== 'an')
+    .slice(-2);
+  return (
+    conjunction?.text === 'as' &&
+    findSense(flavor, 'flavor') !== undefined &&
+    findSense(matches[index], 'food') !== undefined
+  );
+}
+
 /** Returns the flavor that a dish stands for in a simile: brownies for chocolate. */
 function findDishFlavor(food: Sense | undefined): Sense | undefined {
   if (food?.kind !== 'food') return undefined;
@@ -124,10 +137,18 @@ function chooseSense(
   const match = matches[index];
   const first = match?.senses[0];
   if (!first || first.kind === 'cue' || first.kind === 'intent') return first;
+  // After a dish, "wit" is slang for "with" and not a witbier.
+  if (match.text === 'wit' && findSense(matches[index - 1], 'food'))
+    return LEXICON.get('with')?.[0];
   const food = findSense(match, 'food');
   const isNegated = isCue(matches[index - 1]?.senses[0], ...NEGATING_CUES);
 
-  if (isSimile(matches, index)) return findSense(match, 'flavor') ?? findDishFlavor(food) ?? first;
+  if (isFigurative(matches, index)) return findSense(match, 'flavor');
+  if (isSimile(matches, index)) {
+    // In "smoked ham in a glass" the modifier carries the flavor.
+    const fallback = food && findSense(matches[index - 1], 'flavor') ? undefined : first;
+    return findSense(match, 'flavor') ?? findDishFlavor(food) ?? fallback;
+  }
   const occasion = findSense(match, 'occasion');
   if (occasion && !food) return occasion;
   if (first.kind === 'flavor' && isIncidental(matches, index))

@@ -67,7 +67,9 @@ function findNearestWord(typo: string): string | undefined {
     if (word.length < MIN_TYPO_LENGTH || Math.abs(word.length - typo.length) > maxEdits) continue;
     const changedLetterCount = countMissingLetters(typo, word) + countMissingLetters(word, typo);
     // One wrong letter in four is more often a name than a typo.
-    if (changedLetterCount > (typo.length === MIN_TYPO_LENGTH ? 1 : 2 * maxEdits)) continue;
+    const maxChangedCount =
+      typo.length === MIN_TYPO_LENGTH ? word.length - typo.length : 2 * maxEdits;
+    if (changedLetterCount > maxChangedCount) continue;
     const { steps } = measureEditDistance(typo, word);
     // Ties go to a word that is a term by itself, then to one made of the same letters.
     const cost = steps + (LEXICON.has(word) ? 0 : 0.3) + changedLetterCount / 10;

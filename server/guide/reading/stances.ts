@@ -1,18 +1,13 @@
 import { getStyle } from '@/data/catalog';
 
 import { hasQuality } from '../taste/qualities';
-import {
-  CLOSING_NEGATIONS,
-  COPULAS,
-  type Cue,
-  LOW_DEGREE_WORDS,
-  OPENING_NEGATIONS,
-} from '../vocabulary/grammar';
+import { CLOSING_NEGATIONS, COPULAS, type Cue, OPENING_NEGATIONS } from '../vocabulary/grammar';
 import { BEER_SKEPTIC } from '../vocabulary/moods';
 import { findBackgroundTerms } from './background';
-import { type Clause, splitClauses } from './clauses';
+import { splitClauses } from './clauses';
 import { isCue } from './cues';
 import { findCriticizedTerms } from './remarks';
+import { findLoweredScales } from './scales';
 import {
   findAntecedents,
   findGradedFlavors,
@@ -30,7 +25,6 @@ import { createWordSet } from './words';
 const copulas = createWordSet(COPULAS);
 const openingNegations = createWordSet(OPENING_NEGATIONS);
 const closingNegations = createWordSet(CLOSING_NEGATIONS);
-const lowDegreeWords = createWordSet(LOW_DEGREE_WORDS);
 
 function setStance(mentions: readonly Mention[], stance: Stance): void {
   for (const mention of mentions) mention.stance = stance;
@@ -57,7 +51,9 @@ function applyPlainNegation(slots: readonly Slot[], index: number): void {
   // "It isn't summer without a witbier" is a double negative.
   if (
     slots[index]?.text === 'without' &&
-    isCue(slots[index - 2]?.sense, 'negation') &&
+    getPreceding(slots, index)
+      .slice(1, 3)
+      .some(({ sense }) => isCue(sense, 'negation')) &&
     slots[index - 1]?.sense?.kind !== 'flavor'
   )
     return;
@@ -222,16 +218,6 @@ function relateToNamedBeer(slots: readonly Slot[]): void {
   );
 }
 
-function findLoweredScales({ slots }: Clause): Mention[] {
-  const isLowered =
-    slots.some(({ text }) => lowDegreeWords.has(text)) &&
-    !slots.some(({ sense }) => isCue(sense, 'negation', 'tolerance', 'acceptance', 'excess'));
-  if (!isLowered) return [];
-  return slots.flatMap(({ mention }, index) =>
-    mention?.stance === 'tolerated' && slots[index - 1]?.text !== 'any' ? mention : [],
-  );
-}
-
 export function isDesired({ stance }: { stance: Stance }): boolean {
   return stance === 'wanted' || stance === 'optional' || stance === 'more';
 }
@@ -240,8 +226,11 @@ export function isUnwanted({ stance }: { stance: Stance }): boolean {
   return stance === 'avoided' || stance === 'moderated' || stance === 'less' || stance === 'least';
 }
 
-/** Returns the terms among `tokens`, each with the person's stance toward it. */
-export function readMentions(tokens: readonly Token[]): Mention[] {
+/**
+ * Returns the terms among `tokens`, each with the person's stance toward it. A journal note only
+ * describes, so "the bitterness is firm" implies no dislike there.
+ */
+export function readMentions(tokens: readonly Token[], source: 'request' | 'note'): Mention[] {
   const slots = tokens.map(({ text, sense }, tokenIndex): Slot => {
     if (!sense || sense.kind === 'cue') return { text, sense, mention: undefined };
     const stance = sense.kind === 'flavor' ? sense.initialStance : 'wanted';
@@ -250,8 +239,10 @@ export function readMentions(tokens: readonly Token[]): Mention[] {
   const clauses = splitClauses(slots);
   setStance(findRejectedTerms(clauses), 'avoided');
   slots.forEach((slot, index) => applyCue(slots, slot, index));
-  setStance(findCriticizedTerms(clauses), 'avoided');
-  setStance(clauses.flatMap(findLoweredScales), 'least');
+  if (source === 'request') {
+    setStance(findCriticizedTerms(clauses), 'avoided');
+    setStance(findLoweredScales(clauses), 'least');
+  }
   relateToNamedBeer(slots);
   const background = findBackgroundTerms(clauses);
   return slots.flatMap(({ mention }) => (mention && !background.has(mention) ? mention : []));

@@ -50,7 +50,8 @@ export const CELEBRATIONS: readonly OccasionEntry[] = [
     picks: ['quadrupel', 'dubbel', 'doppelbock', 'wee-heavy', 'barley-wine', 'baltic-porter'],
   },
   {
-    terms: 'Oktoberfest, Octoberfest, lederhosen, beer hall, stein',
+    terms:
+      'Oktoberfest, Octoberfest, lederhosen, oompah, oompah band, leather shorts, long tables, beer tent, beer hall, stein',
     setting: 'for Oktoberfest',
     lines: [
       'No Bavarian would raise an eyebrow at {aStyle}.',

@@ -41,7 +41,7 @@ export const CUES = {
     next to no, almost no, gentle with, gentle on, easy with, careful with, sparing with`,
   least: `least, lowest, the least amount of, as little, absolute minimum, lowest possible`,
   /** Asks for less of the terms before it. */
-  reduction: `to a minimum, at a minimum, in check, under control, at bay, out of it, out of this, sensible, reasonable, modest, manageable, out of my beer,
+  reduction: `to a minimum, at a minimum, in check, under control, at bay, out of it, out of this, back seat, sensible, reasonable, modest, manageable, out of my beer,
     out of my glass, dialed down, dialed back, dialled down, dialled back, turned down, toned down,
     in the background, in moderation, on the low side, on the low end, as low as possible`,
   more: 'more, most, higher, highest, step up in',
@@ -101,7 +101,8 @@ export const CUES = {
     flavored, note, notes of, hint of, hints of, touch of, aroma, smell, smells like, smell like,
     finish, aftertaste, undertone, forward, bomb, reminds me of, reminiscent of, in a glass,
     liquid, tastes like I'm, taste like I'm, like I'm, like I just, feel like I'm, feels like I'm,
-    like licking, like chewing, like drinking, like sucking on, like eating`,
+    like licking, like chewing, like drinking, like sucking on, like eating, in beer form,
+    in liquid form, as a beer, but a beer, beer version of, beer equivalent of`,
   beer: 'beer, ale, brew, pint, style',
   /** Has no meaning here. Listed to keep a shorter or similar term from matching. */
   neutral: `us, green, short, side, well, kind of, sort of, pretty, right now, thank you, thanks,
@@ -117,7 +118,8 @@ export const CUES = {
     presentation, showered, living, lived, falling, marked, stocking, next week, next month,
     next weekend, next door, next day, next morning, too pricey, too expensive, too dear,
     too hard to find, too hard to get, too rare, too far away, boxed, as hell, the hell, hell of,
-    hell yes, hell yeah, like hell, from hell, soaked in, drenched in`,
+    hell yes, hell yeah, like hell, from hell, soaked in, drenched in,
+    when it comes to`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';
@@ -185,4 +187,4 @@ export const INFORMAL_WORDS: TermList = `that's, there's, here's, they're, they'
 export const LOW_DEGREE_WORDS: TermList = `gentle, gentler, gentlest, mild, milder, mildest, light,
   lighter, lightest, low, lower, lowest, small, smaller, smallest, weak, weaker, weakest, easy,
   easier, easiest, kindest, softest, tame, tamest, tiny, tiniest, bottom, minimum, forgiving,
-  watching, limiting, careful, mindful, safest`;
+  watching, limiting, careful, mindful, safest, down, barely, faint`;

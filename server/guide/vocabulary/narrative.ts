@@ -16,7 +16,8 @@ export const NON_BEER_NOUNS: TermList = `day, days, week, month, year, morning, 
 export const LITERAL_TERMS: TermList = `horse, barn, farmyard, leather, forest, cloud, pillow,
   wood, grass, hay, meadow, tar, sap, silk, velvet, straw, gold, yellow, red, pink, chimney,
   charcoal, bakery, barrel, cellar, vintage, perfume, water, flat, clear, bright, deep, massive,
-  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt, warm`;
+  loud, odd, stiff, slim, chew, snap, body, challenging, galaxy, mosaic, flower, burnt, warm,
+  out there, filling, powerful, biggest, sturdy, dense, opaque, sugar, imperial`;
 
 /** Words that follow a taste word without changing its subject, as in "hoppy goodness". */
 export const TASTE_COMPANIONS: TermList = `goodness, vibe, vibes, profile, quality, edge, streak,

@@ -198,7 +198,7 @@ export const SENSATIONS: readonly FlavorEntry[] = [
   {
     adjectives: 'pale, golden, straw-colored, light-colored',
     nouns: 'gold',
-    paraphrases: 'light in color, light color, yellow, straw',
+    paraphrases: 'palest, lightest color, light in color, light color, yellow, straw',
     qualities: ['pale'],
     picks: [
       'munich-helles',

@@ -17,7 +17,7 @@ export const NEGATIVE_WORDS: TermList = `abandon, abstain, ache, afraid, aggrava
   stop, struggle, suffer, supertaster, swollen, terrify, tire, torment, traumatic, trigger,
   trouble, ulcer, uncomfortable, uneasy, unfinished, unhappy, unimpressed, uninterested,
   unsettle, untouched, unwell, upset, veto, wary, waste, weary, wheeze, wince, woozy, worry,
-  wreak, wreck, asleep, brave, braver, opposite, samey, scrunch`;
+  wreak, wreck, asleep, brave, braver, opposite, aside, baby, wimp, wuss, coward, bounce, leave, samey, scrunch`;
 
 /** Liking and seeking. Matched by stem. */
 export const POSITIVE_WORDS: TermList = `addict, addicted, adore, amaze, appeal, awesome, beautiful,
@@ -29,7 +29,9 @@ export const POSITIVE_WORDS: TermList = `addict, addicted, adore, amaze, appeal,
   mandatory, must, nice, obsess, obsession, ok, okay, passion, perfect, plan, please, pleasure,
   prefer, priority, recommend, relax, require, rock, satisfy, sing, slap, smile, soothe, soul,
   speak, splendid, spot, suggest, suit, superb, tasty, tempt, thing, thrill, treat, underrated,
-  usual, vibe, revelation, default, staple, needed, wanted, deserve, celebrate, warm, welcome, win, wonderful, worth, wow, yummy`;
+  usual, vibe, revelation, default, staple, needed, wanted, deserve, celebrate, right, appropriate, fitting, apt, unbeatable, elite, supreme, superior, peak,
+  necessary, encourage, high, higher, new, every, lots, loads, plenty, maximum, max, extra,
+  decent, classic, warm, welcome, win, wonderful, worth, wow, yummy`;
 
 /** Verbs that start a statement about the term before them, as in "stouts sit like a brick". */
 export const PREDICATE_VERBS: TermList = `is, are, was, were, has, have, had, does, do, did, will,
@@ -49,15 +51,19 @@ export const ENDORSING_PHRASES: TermList = `is my, are my, was my, been my, is h
   are his, are her, are our, is what, are what, is all, are all, is the, are the, was the, is more,
   are more, is here, is back, has arrived, is on, are on, is it, is a must, is next, my day, my night,
   my week, my year, keep me going, keeps me going, me into, me through, me alive, feel alive, sold out,
-  is needed, is wanted, can do, will do, is allowed, are allowed, is calling, takes me back`;
+  is basically, is mostly, is needed, is wanted, can do, will do, is allowed, are allowed, is calling, takes me back`;
 
 /** Wording anywhere in a request that asks for more of whatever it has described. */
 export const FOLLOW_UP_PHRASES: TermList = `more like, more of, like that, like it, like them, like this,
   similar, love it, love them, love that, loved it, need it, want it, want that, need that, want one,
   need one, in a good way, best way, where next, what next, here for it, same vein, along those lines,
-  want more, need more`;
+  want more, need more, where do I start, where to start, where should I start`;
 
 /** Wording that makes the flavor after it a complaint: "why is all beer so bitter". */
 export const COMPLAINT_OPENINGS: TermList = `why is, why are, why does, why do, why must, I find,
   finds, thinks beer is, think beer is, thinks all, says beer is, says it's, always so, always tastes,
   all taste, all tastes, face at, up at, complains, complain`;
+
+/** Wording that sets a taste above whatever the clause before it named. */
+export const PREFERENCE_PHRASES: TermList = `more my, more me, more like it, more of a, more into,
+  much prefer, much rather, suits me better, suit me better, on the other hand`;

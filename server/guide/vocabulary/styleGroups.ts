@@ -73,7 +73,7 @@ export const STYLE_GROUPS: readonly StyleGroupEntry[] = [
   },
   {
     terms: `Trappist ale, Trappist, abbey ale, abbey, abbey beer, monastery beer, monk beer,
-      monks, monastic`,
+      monks, monk, monastic, monastery, friar`,
     styleIds: ['dubbel', 'tripel', 'quadrupel', 'belgian-blond'],
   },
   {

@@ -123,7 +123,8 @@ export const WEATHER: readonly OccasionEntry[] = [
   {
     terms: `autumn, autumnal, fall, leaves, foliage, sweater weather, sweater, jumper, flannel,
       chilly, nippy, crisp air, crisp fall, crisp autumn, cool evening, cool night, harvest,
-      apple picking, pumpkin patch, pumpkin carving, carving pumpkins, hayride, raking, September,
+      apple picking,
+      apple orchard, clocks went back, clocks go back, corn maze, pumpkin patch, pumpkin carving, carving pumpkins, hayride, raking, September,
       October, November, leaf peeping, leaf pile, corn maze, conkers, first frost,
       nights drawing in, nights are drawing in, hoodie weather, hoodie, scarf, nip in the air,
       chill in the air, equinox`,
@@ -146,7 +147,8 @@ export const WEATHER: readonly OccasionEntry[] = [
   },
   {
     terms: `spring, springtime, first warm day, blossoms, in bloom, blooming, April, Easter, thaw,
-      daffodils, tulips, cherry blossom, cherry blossoms, bluebells, crocuses, lambing,
+      daffodils,
+      clocks went forward, clocks go forward, lambs in the field, tulips, cherry blossom, cherry blossoms, bluebells, crocuses, lambing,
       windows open, first sunny day, first nice day, birdsong, May Day, Mother’s Day`,
     setting: 'on a spring day',
     lines: [

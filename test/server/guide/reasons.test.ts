@@ -98,6 +98,22 @@ describe('reasons', () => {
     });
   });
 
+  it('do not open with a pronoun', () => {
+    assertForEveryAnswer((reasons) => {
+      for (const reason of reasons) assert.doesNotMatch(reason, /^(It|It’s|Its) /);
+    });
+  });
+
+  it('name the first pick in every contrast', () => {
+    for (const phrasing of Object.values(CONTRAST_PHRASINGS).flat())
+      assert.match(phrasing, /\{subject\}/);
+  });
+
+  it('mention a disliked taste in one sentence at most', () => {
+    for (const { reason } of recommend('wheat beer, nothing bitter'))
+      assert.ok((reason.match(/bitter/g) ?? []).length <= 1, reason);
+  });
+
   it('leave no slot empty', () => {
     assertForEveryAnswer((reasons) =>
       assert.doesNotMatch(reasons.join(' '), /[{}]| [ ,.]|undefined/),

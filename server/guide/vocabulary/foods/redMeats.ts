@@ -175,7 +175,7 @@ export const RED_MEATS: readonly FoodEntry[] = [
   },
   {
     terms: 'meatballs, Swedish meatballs, frikadeller, albóndigas, rissoles',
-    prominence: 2,
+    prominence: 3,
     weight: 3,
     traits: ['browned', 'umami'],
     picks: ['vienna-lager', 'munich-dunkel', 'american-amber-ale', 'brown-ale', 'dubbel'],
