@@ -41,7 +41,7 @@ function omitRequiredErrors(errors: EntryErrors): EntryErrors {
   return Object.fromEntries(Object.entries(errors).filter(([, code]) => code !== 'required'));
 }
 
-/** The entry form's values, validation, draft and saving. `target` is read once, at mount. */
+/** The entry form's values, validation, draft and saving. `initialTarget` is read at mount. */
 export function useEntryForm(initialTarget: EntryFormTarget) {
   const { journal, draft, stampLanding, services, track } = useStores();
   const today = useToday();
@@ -88,6 +88,9 @@ export function useEntryForm(initialTarget: EntryFormTarget) {
   }
 
   function updateFields(patch: Partial<EntryFields>) {
+    // A late change event would store a draft with the saved `entryId`, and saving that draft as
+    // another beer would overwrite the entry.
+    if (submittedEntryIdRef.current === entryId) return;
     const nextFields = { ...fields, ...patch };
     setState((current) => ({ ...current, fields: { ...current.fields, ...patch } }));
     // A date alone is not a draft of a new entry: resumed days later, it would misdate a tasting.

@@ -198,6 +198,20 @@ describe('drafts', () => {
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('');
   });
 
+  test('a text change delivered after the save cannot overwrite that entry later', async () => {
+    await openNewEntry();
+    await typeText('entry-name', 'Low Tide');
+    tapStar(4);
+    // A keyboard commits a pending autocorrection on blur, which can precede the next render.
+    const { onChangeText } = screen.getByTestId('entry-note').props;
+    await pressButton('Save and add another');
+    act(() => onChangeText('Salty'));
+    await pressButton('Close');
+    await pressElement(screen.getByTestId('journal-add'));
+    await saveEntryForm('Night Ferry');
+    expect(getRowLabels()).toContain('Low Tide, 4 out of 5 stars, Today');
+  });
+
   test('a saved entry leaves no draft', async () => {
     await openNewEntry();
     await saveEntryForm('Low Tide');
