@@ -150,7 +150,11 @@ export function scoreFlavors(style: Style, reading: Reading): Evidence[] {
       if (isDesired(flavor))
         evidence.push({ points: RELATIVE_FACTOR * scoreDesire(style, flavor) });
     } else if (flavor.stance === 'tolerated' && flavor.initialStance === 'wanted') {
-      evidence.push({ points: toleratedFactor * scoreDesire(style, flavor) });
+      evidence.push({
+        topic: hasQuality(style, qualityId) ? 'flavorTolerated' : undefined,
+        subject: formatFlavors([flavor]),
+        points: toleratedFactor * scoreDesire(style, flavor),
+      });
     } else if (isUnwanted(flavor)) {
       evidence.push({ points: scoreDislike(style, flavor) }, ...describeDislike(style, qualityId));
     } else if (isDesired(flavor) && (qualityId === 'strong' || qualityId === 'lowAlcohol')) {

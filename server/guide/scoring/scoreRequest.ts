@@ -1,11 +1,12 @@
 import type { Origin } from '@/content/origins';
 import type { Style } from '@/content/types';
 import { getStyle } from '@/data/catalog';
+import { getMetricRange } from '@/data/styleMetrics';
 
 import { constrainMetric } from '../filtering/constraints';
 import { PROMINENCE_WEIGHTS } from '../reading/meal';
 import { isDesired, isUnwanted } from '../reading/stances';
-import type { Mention, Reading } from '../reading/types';
+import type { Mention, NumericLimit, Reading } from '../reading/types';
 import { formatList, formatMetric } from '../speaking/format';
 import { CLOSE_SIMILARITY, getSharedTagRatio, getSimilarity, sumBy } from '../taste/measures';
 import { hasQuality, QUALITIES } from '../taste/qualities';
@@ -128,6 +129,15 @@ function formatOrigin(origin: Origin): string {
   return origin === 'USA' ? 'the USA' : origin;
 }
 
+/** The filter judges the middle of a range, so a particular beer can still be outside `limit`. */
+function describeLimit(style: Style, limit: NumericLimit): Evidence {
+  const { min, max } = getMetricRange(style, limit.metric);
+  const evidence = { detail: formatMetric(style, limit.metric), points: 0.03 };
+  if (max > limit.max) return { ...evidence, topic: 'limitWarning', subject: 'higher' };
+  if (min < limit.min) return { ...evidence, topic: 'limitWarning', subject: 'lower' };
+  return { ...evidence, topic: 'limit' };
+}
+
 function namesTaste({ flavors, foods, drinks, styles }: Reading): boolean {
   return (
     foods.length > 0 ||
@@ -152,11 +162,7 @@ export function scoreRequest(style: Style, reading: Reading): Evidence[] {
     ...scoreOccasions(style, reading),
     ...reading.limits
       .filter((limit) => constrainMetric(limit).measureViolation(style) === 0)
-      .map(({ metric }): Evidence => ({
-        topic: 'limit',
-        detail: formatMetric(style, metric),
-        points: 0.03,
-      })),
+      .map((limit) => describeLimit(style, limit)),
   ];
   if (reading.origins.some((origin) => isDesired(origin) && origin.styleIds.includes(style.id))) {
     evidence.push({ topic: 'origin', subject: formatOrigin(style.originCountry), points: 0.02 });

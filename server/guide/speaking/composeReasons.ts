@@ -32,6 +32,9 @@ const ECHOING_TOPICS: readonly Topic[] = [
 /** Topics that give no reason, and so add nothing to another remark. */
 const LEAD_ONLY_TOPICS: readonly Topic[] = ['house', 'dish', 'dishWeight'];
 
+/** Topics that state a figure, which differs for each pick. */
+const FIGURE_TOPICS: readonly Topic[] = ['limit', 'limitWarning', 'strength'];
+
 type Outline = (SentencePlan | undefined)[];
 
 type Remark = Evidence & { topic: Topic };
@@ -42,7 +45,7 @@ type History = UsedWording & { firstStyle: Style; topics: Set<Topic> };
 function isSpeakable(evidence: Evidence, { diets }: Situation): evidence is Remark {
   const { topic, points } = evidence;
   if (!topic || points <= 0) return false;
-  if (topic === 'limit' || topic === 'strength') return !diets.includes('alcoholFree');
+  if (FIGURE_TOPICS.includes(topic)) return !diets.includes('alcoholFree');
   return !(topic in PAIRING_RULES) || points >= MIN_RULE_POINTS;
 }
 
@@ -55,7 +58,7 @@ function getPriority({ topic, points }: Remark, history: History): number {
   if (topic === 'house') return -1;
   if (topic === 'journalFavorite' || topic === 'journalNeighbor') return 0.9;
   if (topic.startsWith('journal')) return (history.topics.has(topic) ? 0 : 0.5) + points / 100;
-  return (topic === 'limit' ? 4 : 1) + points;
+  return (topic === 'limit' || topic === 'limitWarning' ? 4 : 1) + points;
 }
 
 function planRemarks(
@@ -69,13 +72,16 @@ function planRemarks(
     .sort((first, second) => getPriority(second, history) - getPriority(first, history));
   const [lead] = remarks;
   if (!lead) return [];
-  const support = remarks.find(
-    ({ topic, subject, detail }) =>
-      !LEAD_ONLY_TOPICS.includes(topic) &&
-      topic !== lead.topic &&
-      (subject ?? detail) !== (lead.subject ?? lead.detail) &&
-      (topic === 'limit' || topic === 'strength' || !history.topics.has(topic)),
-  );
+  const warning = remarks.find((remark) => remark !== lead && remark.topic === 'limitWarning');
+  const support =
+    warning ??
+    remarks.find(
+      ({ topic, subject, detail }) =>
+        !LEAD_ONLY_TOPICS.includes(topic) &&
+        topic !== lead.topic &&
+        (subject ?? detail) !== (lead.subject ?? lead.detail) &&
+        (FIGURE_TOPICS.includes(topic) || !history.topics.has(topic)),
+    );
   const rankedPhrasings: Partial<Record<Topic, readonly string[]>> =
     rank === 0 ? FIRST_PICK_PHRASINGS : LATER_PICK_PHRASINGS;
   return (support ? [lead, support] : [lead]).map((remark) => {
@@ -83,7 +89,11 @@ function planRemarks(
     history.topics.add(topic);
     const ranked = remark === lead ? (rankedPhrasings[topic] ?? []) : [];
     const isDirectAnswer = rank === 0 && ranked.length > 0;
-    return { ...remark, phrasings: isDirectAnswer ? ranked : [...ranked, ...PHRASINGS[topic]] };
+    return {
+      ...remark,
+      isRequired: topic === 'limitWarning',
+      phrasings: isDirectAnswer ? ranked : [...ranked, ...PHRASINGS[topic]],
+    };
   });
 }
 
@@ -117,7 +127,8 @@ function planReason(
   ];
   const offset = Math.floor(hashToFraction(situation.seedText) * laterOutlines.length);
   let plans = rank === 0 ? fullOutline : laterOutlines[(offset + rank) % laterOutlines.length];
-  if (notices.length > 0) plans = [...notices, taste, lead];
+  const warnings = [lead, support].filter((plan) => plan?.isRequired);
+  if (notices.length > 0) plans = [...new Set([...notices, ...warnings, taste, lead])];
   return (plans ?? []).filter((plan) => plan !== undefined).slice(0, MAX_SENTENCE_COUNT);
 }
 

@@ -30,6 +30,11 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'This is a step to the side of {subject}, in case you’re flexible.',
     'People who ask me for {subject} often end up happy with this.',
   ],
+  flavorTolerated: [
+    'Since you’re open to {subject}, have a taste of this.',
+    'You don’t mind {subject}, which puts {aStyle} in play.',
+    'Anyone happy with {subject} should try {aStyle}.',
+  ],
   flavorAbsent: [
     'There’s no {subject} in it to worry about.',
     'You won’t run into any {subject} here.',
@@ -67,15 +72,15 @@ export const REQUEST_PHRASINGS: Phrasings = {
   ],
   orderedStyle: [
     'No tour of {subject} is complete without {aStyle}.',
-    'As {subject} goes, this is one I’d order myself.',
+    'When it comes to {subject}, this is one I’d order myself.',
     'You mentioned {subject}, so here’s {aStyle}.',
-    'In the {subject} line, this is well worth a glass.',
+    'For a fan of {subject}, this is well worth a glass.',
     'If it’s {subject} you want, this is a good place to look.',
   ],
   excludedStyle: [
     'You ruled out {subject}, so I’ve looked on another shelf.',
     'With {subject} off the table, I’d go this way.',
-    'This isn’t {subject}, which I gather is the point.',
+    'For a change from {subject}, try {aStyle}.',
     'Leaving {subject} aside, this is a good way to go.',
   ],
   nearestStyle: [
@@ -121,6 +126,12 @@ export const REQUEST_PHRASINGS: Phrasings = {
     'Most sit near {detail}, but check the label to be sure.',
     'At roughly {detail}, it meets your number.',
   ],
+  limitWarning: [
+    'A typical {style} is about {detail}, but some run {subject}, so check the label.',
+    'Most sit near {detail}; check the label, since they can run {subject}.',
+    'Expect around {detail}, and check the label in case yours is {subject}.',
+    'Reckon on {detail} or so, but check the label, because some breweries go {subject}.',
+  ],
   strength: [
     'It usually lands around {detail}.',
     'The label will say {detail} or thereabouts.',
@@ -147,7 +158,10 @@ export const REQUEST_PHRASINGS: Phrasings = {
   ],
   journalPraise: [
     'Your notes speak well of {subject}, and there’s plenty here.',
-    'I noticed {subject} in your notes, so this should be up your street.',
+    'You’ve had good things to say about {subject} before.',
+    'It has the {subject} that you praised in your journal.',
+    'Your own tasting notes make the case for its {subject}.',
+    'The {subject} you wrote about turns up here too.',
     'Going by your journal, you enjoy this kind of {subject}.',
   ],
   journalComplaint: [
@@ -208,6 +222,11 @@ export const FIRST_PICK_PHRASINGS: Partial<Phrasings> = {
     'At about {detail}, {aStyle} fits your number.',
     '{aStyle} usually runs about {detail}, so you’re within bounds.',
   ],
+  limitWarning: [
+    '{aStyle} is usually about {detail}, but some run {subject}, so check the label.',
+    'I’d go with {aStyle} at around {detail}; check the label, since some run {subject}.',
+  ],
+  flavorTolerated: ['Since you’re open to {subject}, I’d start with {aStyle}.'],
   strength: ['I’d go with {aStyle}, which usually lands around {detail}.'],
 };
 

@@ -119,7 +119,7 @@ export const CUES = {
     next weekend, next door, next day, next morning, too pricey, too expensive, too dear,
     too hard to find, too hard to get, too rare, too far away, boxed, as hell, the hell, hell of,
     hell yes, hell yeah, like hell, from hell, soaked in, drenched in,
-    when it comes to`,
+    when it comes to, desert island, desert island beer`,
 } satisfies Record<string, TermList>;
 
 export type Cue = keyof typeof CUES | 'comma' | 'stop';

@@ -83,7 +83,8 @@ export const OPINION_CUES = {
     none of us like, none of us likes, neither of us likes, neither of us like, none of them like,
     clear of, well clear, month off, week off, time off, holiday from, vacation from, rest from, no business with,
     done my time with, zero patience for, bounce right off, have my share of, want less than,
-    take or leave, who decided, whose idea was, the point of`,
+    take or leave, who decided, whose idea was, the point of, if you hand me, if you give me, if you bring me,
+    if you pour me, if you offer me, drunk my last`,
   /** Negates the terms before it, or else the ones that follow. */
   rejection: `not my thing, isn't my thing, aren't my thing, wasn't my thing, ain't my thing,
     never been my thing, not for me, isn't for me, aren't for me, wasn't for me, not my style,
@@ -143,7 +144,9 @@ export const OPINION_CUES = {
     no one liked, nobody finished, went untouched, went down badly, was a flop, flopped, bombed,
     fell flat, over my dead body, life's too short, life is too short, not on your life,
     when pigs fly, never in a million years, put it back, escapes me, eludes me, yet to win me over, the opposite of what I,
-    thought I hated beer, why I hated beer, way too hard, want none of it, see other people`,
+    thought I hated beer, why I hated beer, way too hard, want none of it, see other people,
+    not in a good way, not in a fun way, not in a nice way, not in this lifetime, the less I like,
+    the less I enjoy, the less I want`,
   /** A negative word, which counts against a nearby term unless the request asks for that term. */
   disapproval: `bad, worse, worst, gross, nasty, vile, awful, horrible, horrid, terrible,
     dreadful, ghastly, foul, rank, grim, minging, manky, rubbish, trash, garbage, crap, shit,

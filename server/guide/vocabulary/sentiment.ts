@@ -31,7 +31,7 @@ export const POSITIVE_WORDS: TermList = `addict, addicted, adore, amaze, appeal,
   speak, splendid, spot, suggest, suit, superb, tasty, tempt, thing, thrill, treat, underrated,
   usual, vibe, revelation, default, staple, needed, wanted, deserve, celebrate, right, appropriate, fitting, apt, unbeatable, elite, supreme, superior, peak,
   necessary, encourage, high, higher, new, every, lots, loads, plenty, maximum, max, extra,
-  decent, classic, warm, welcome, win, wonderful, worth, wow, yummy`;
+  decent, classic, swoon, drool, giddy, purr, melt, warm, welcome, win, wonderful, worth, wow, yummy`;
 
 /** Verbs that start a statement about the term before them, as in "stouts sit like a brick". */
 export const PREDICATE_VERBS: TermList = `is, are, was, were, has, have, had, does, do, did, will,

@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 
 import { STYLES } from '@/content/styles';
 import { getStyle } from '@/data/catalog';
+import { getMetricRange } from '@/data/styleMetrics';
 import { LEXICON } from '@/server/guide/reading/lexicon';
 import { PAIRING_RULES } from '@/server/guide/scoring/pairingRules';
 import { CONTRAST_PHRASINGS } from '@/server/guide/speaking/contrastPhrasings';
@@ -118,6 +119,16 @@ describe('reasons', () => {
     assertForEveryAnswer((reasons) =>
       assert.doesNotMatch(reasons.join(' '), /[{}]| [ ,.]|undefined/),
     );
+  });
+
+  it('say to check the label when a range crosses the limit', () => {
+    for (const text of ['nothing over 5%', 'hoppy with pizza, 5% tops', 'gluten-free, max 5%']) {
+      const crossing = recommend(text).filter(
+        ({ styleId }) => getMetricRange(getStyle(styleId), 'abv').max > 5,
+      );
+      assert.notEqual(crossing.length, 0, text);
+      for (const { reason } of crossing) assert.match(reason, /check the label/);
+    }
   });
 
   it('name the dish', () => {
