@@ -1,5 +1,7 @@
 import type { Style } from '@/content/types';
 
+import type { TemperatureUnit } from './settings';
+
 export const METRICS = ['ibu', 'abv', 'srm'] as const;
 
 export type Metric = (typeof METRICS)[number];
@@ -61,7 +63,7 @@ export function getMetricLevel(style: Style, metric: Metric): Level {
   return level;
 }
 
-export function getServingTemperatureRange(style: Style, unit: 'C' | 'F'): NumberRange {
+export function getServingTemperatureRange(style: Style, unit: TemperatureUnit): NumberRange {
   const convertCelsius = (celsius: number) =>
     unit === 'C' ? celsius : Math.round(celsius * 1.8 + 32);
   return { min: convertCelsius(style.serveTempMinC), max: convertCelsius(style.serveTempMaxC) };

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 
 import type { Style } from '@/content/types';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/data/dates';
+import type { TemperatureUnit } from '@/data/settings';
 import { getServingTemperatureRange, type Metric, type NumberRange } from '@/data/styleMetrics';
 
 import { t } from '.';
@@ -44,7 +45,7 @@ export function formatMetricRange(metric: Metric, range: NumberRange): string {
   return t(`styles.metrics.${metric}.value`, { value: formatRange(range) });
 }
 
-export function formatServingTemperature(style: Style, unit: 'C' | 'F'): string {
+export function formatServingTemperature(style: Style, unit: TemperatureUnit): string {
   return `${formatRange(getServingTemperatureRange(style, unit))} °${unit}`;
 }
 
@@ -52,8 +53,11 @@ export function formatRating(rating: number | null): string {
   return rating === null ? t('common.rating.none') : t('common.rating.value', { rating });
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Joins lowercase `items` with commas and capitalizes the first. */
 export function formatList(items: readonly string[]): string {
-  const text = items.join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(items.join(', '));
 }

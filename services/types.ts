@@ -1,5 +1,6 @@
 import type { TrackEvent } from '@/data/analytics/eventCatalog';
 import type { GuideRequest, GuideResponse } from '@/data/guide/contract';
+import type { TemperatureUnit } from '@/data/settings';
 
 /** The subset of AsyncStorage that the app uses. `multiSet` is excluded: it is not atomic. */
 export type KeyValueStorage = {
@@ -35,7 +36,7 @@ export type Clock = { now(): Date };
 export type Device = {
   createUuid(): string;
   /** The temperature unit of the device's locale. */
-  getTemperatureUnit(): 'C' | 'F';
+  getTemperatureUnit(): TemperatureUnit;
 };
 
 /** The dependencies that an entry point injects into the app. */

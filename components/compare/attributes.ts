@@ -6,7 +6,7 @@ import { getStyle } from '@/data/catalog';
 import type { TemperatureUnit } from '@/data/settings';
 import { getMetricLevel, getMetricRange, METRICS, type Metric } from '@/data/styleMetrics';
 import { t } from '@/i18n';
-import { formatList, formatMetricRange, formatServingTemperature } from '@/i18n/format';
+import { capitalizeText, formatMetricRange, formatServingTemperature } from '@/i18n/format';
 
 export type Attribute = {
   id: string;
@@ -40,7 +40,7 @@ export const ATTRIBUTES: readonly Attribute[] = [
     id: 'aroma',
     label: t('styles.detail.aroma'),
     isTagList: true,
-    getValues: ({ aromaTags }) => aromaTags.map((tag) => formatList([tag])),
+    getValues: ({ aromaTags }) => aromaTags.map(capitalizeText),
   },
   {
     id: 'temperature',

@@ -12,12 +12,12 @@ import { GUIDE_LIMITS } from '@/data/guide/contract';
 import { getRemainingCount } from '@/data/guide/quota';
 import { countCodePoints } from '@/data/text';
 import { useOpenFilteredStyles } from '@/hooks/navigation';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import {
   useGuideQuotaStore,
   useGuideRequestStore,
   useGuideThreadStore,
   useSettingsStore,
-  useSnackbarStore,
   useToday,
 } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -46,12 +46,11 @@ function OfflineNotice({ draft }: { draft: string }) {
 
 function NotesSwitch() {
   const includeNotes = useSettingsStore((state) => state.includeNotes);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const showStorageError = useSnackbarStore((state) => state.showStorageError);
+  const changeSettings = useChangeSettings();
   return (
     <SwitchRow
       value={includeNotes}
-      onChange={(value) => updateSettings({ includeNotes: value }).catch(showStorageError)}
+      onChange={(value) => changeSettings({ includeNotes: value })}
       style={styles.notesSwitch}
     >
       <Text variant="meta" color="textMuted" maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}>

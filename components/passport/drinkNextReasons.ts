@@ -5,7 +5,7 @@ import type { NearbyPick } from '@/data/drinkNext/rankNearbyStyles';
 import type { Suggestion } from '@/data/drinkNext/suggestStyles';
 import type { RatingSummary } from '@/data/passport/ratings';
 import { t } from '@/i18n';
-import { formatList } from '@/i18n/format';
+import { capitalizeText } from '@/i18n/format';
 
 const MAX_CLAIM_COUNT = 2;
 
@@ -28,7 +28,7 @@ function describeContrast(style: Style, baseStyle: Style): string {
     .slice(0, MAX_CLAIM_COUNT)
     .map(({ kind }): string => t(`${keyPrefix}.${kind}`))
     .reduce((start, end) => t('compare.summary.conjunction', { start, end }));
-  return t('passport.drinkNext.differences', { name, claims: formatList([phrase]) });
+  return t('passport.drinkNext.differences', { name, claims: capitalizeText(phrase) });
 }
 
 function describeRating(

@@ -9,18 +9,17 @@ import { LiveText } from '@/components/ui/LiveText';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { CENTERED_COLUMN, SPACING } from '@/constants/layout';
-import { useSettingsStore, useSnackbarStore } from '@/hooks/useStores';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 function AgeQuestion({ onDeny }: { onDeny(): void }) {
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const showStorageError = useSnackbarStore((state) => state.showStorageError);
+  const changeSettings = useChangeSettings();
   // Local state, because nothing may be stored before the answer is Yes.
   const [analyticsEnabled, setAnalyticsEnabled] = useState(true);
 
   function confirmAge() {
-    updateSettings({ ageConfirmed: true, analyticsEnabled }).catch(showStorageError);
+    changeSettings({ ageConfirmed: true, analyticsEnabled });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { MAX_RATING, RATING_STEP } from '@/data/journal/types';
 import { t } from '@/i18n';
 import { formatRating } from '@/i18n/format';
 import { playHaptic } from '@/services/device/haptics';
@@ -8,8 +9,6 @@ import { playHaptic } from '@/services/device/haptics';
 import { recordTap } from './repeatTap';
 import { Stars } from './Stars';
 
-const RATING_STEP = 0.5;
-const MAX_RATING = 5;
 const STAR_CELL_WIDTH = 52;
 /** The left part of a star that selects a half. Under 50%, so a tap on its center is a whole star. */
 const HALF_STAR_FRACTION = 0.42;

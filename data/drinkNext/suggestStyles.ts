@@ -55,7 +55,7 @@ function scoreCandidate(candidate: Candidate, selected: readonly Suggestion[]): 
   return score;
 }
 
-/** Takes the best candidates one at a time, and uses a tier only once the earlier ones run out. */
+/** Selects greedily by score, and uses a tier only once the earlier `tiers` are exhausted. */
 function selectSuggestions(tiers: readonly Candidate[][]): Suggestion[] {
   const selected: Suggestion[] = [];
   for (const candidates of tiers) {

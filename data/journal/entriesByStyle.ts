@@ -1,3 +1,5 @@
+import { groupItems } from '@/data/lists';
+
 import type { TastingEntry } from './types';
 
 type EntriesByStyle = ReadonlyMap<string, readonly TastingEntry[]>;
@@ -9,13 +11,7 @@ export function groupEntriesByStyle(entries: readonly TastingEntry[]): EntriesBy
   const cachedGroups = groupsByEntries.get(entries);
   if (cachedGroups) return cachedGroups;
 
-  const groups = new Map<string, TastingEntry[]>();
-  for (const entry of entries) {
-    if (entry.styleId === null) continue;
-    const group = groups.get(entry.styleId);
-    if (group) group.push(entry);
-    else groups.set(entry.styleId, [entry]);
-  }
+  const groups = groupItems(entries, (entry) => entry.styleId);
   groupsByEntries.set(entries, groups);
   return groups;
 }

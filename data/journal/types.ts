@@ -3,6 +3,10 @@ import type { LocalDate, Timestamp } from '@/data/dates';
 /** Maximum lengths, in code points. */
 export const ENTRY_TEXT_LIMITS = { beerName: 100, brewery: 100, note: 2000 } as const;
 
+export const MAX_RATING = 5;
+/** Also the lowest rating. */
+export const RATING_STEP = 0.5;
+
 /** Source values that an import rounded, truncated or mapped. */
 export type ImportedValues = {
   rating?: string;

@@ -1,7 +1,13 @@
 import { isLocalDate, type LocalDate } from '@/data/dates';
 import { countCodePoints } from '@/data/text';
 
-import { ENTRY_TEXT_LIMITS, type EntryFields, type TastingEntry } from './types';
+import {
+  ENTRY_TEXT_LIMITS,
+  MAX_RATING,
+  RATING_STEP,
+  type EntryFields,
+  type TastingEntry,
+} from './types';
 
 export const MAX_ENTRY_COUNT = 50_000;
 
@@ -13,7 +19,12 @@ export type EntryErrors = Partial<
 >;
 
 export function isRating(value: unknown): value is number {
-  return typeof value === 'number' && value >= 0.5 && value <= 5 && Number.isInteger(value * 2);
+  return (
+    typeof value === 'number' &&
+    value >= RATING_STEP &&
+    value <= MAX_RATING &&
+    Number.isInteger(value / RATING_STEP)
+  );
 }
 
 /** `maxLength` is in code points. */

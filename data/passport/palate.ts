@@ -3,7 +3,7 @@ import { FLAVOR_TAGS, type FlavorTag } from '@/content/flavors';
 import { ORIGINS, type Origin } from '@/content/origins';
 import { STYLES } from '@/content/styles';
 import type { Style } from '@/content/types';
-import type { TastingEntry } from '@/data/journal/types';
+import { MAX_RATING, RATING_STEP, type TastingEntry } from '@/data/journal/types';
 
 import {
   compareBestFirst,
@@ -19,8 +19,6 @@ const MIN_RATING_COUNT = 2;
 /** With one style, the ratings cannot tell its flavors apart. */
 const MIN_STYLE_COUNT_PER_FLAVOR = 2;
 const MAX_FAVORITE_COUNT = 3;
-export const MAX_RATING = 5;
-const RATING_STEP = 0.5;
 
 /** The ratings of all styles that share a family, flavor or origin. */
 export type RatedGroup<Key> = {

@@ -112,7 +112,7 @@ function isSavedDatePreferred(current: Timestamp | null, saved: Timestamp | null
   return saved !== null && (current === null || saved <= current);
 }
 
-/** Brings back the dates in `saved`, from a backup or an undo, unless `current` has earlier ones. */
+/** Restores the dates in `saved`, from a backup or an undo, unless `current` has earlier ones. */
 export function mergePassports(current: Passport, saved: Passport): Passport {
   return {
     stamps: createStamps((familyId) =>

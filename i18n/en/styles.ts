@@ -46,7 +46,6 @@ export const styles = {
     upTo: 'Up to {{value}}',
     andUp: '{{value}} and up',
     groups: {
-      query: 'Search',
       flavorTags: 'Flavor',
       origins: 'Origin',
       familyIds: 'Family',

@@ -46,7 +46,7 @@ export function createStorageGateway(storage: KeyValueStorage, track: TrackEvent
     throw error;
   }
 
-  /** Reads `key` and, for a journal-scoped key, the markers that decide whether it counts. */
+  /** Reads `key` and, for a journal-scoped key, the markers that determine its validity. */
   async function readWithMarkers(key: string) {
     const markerKeys = isJournalKey(key) ? JOURNAL_MARKER_KEYS : [];
     const textByKey = await driver.readValues([key, ...markerKeys]);
@@ -86,7 +86,7 @@ export function createStorageGateway(storage: KeyValueStorage, track: TrackEvent
         if (text === stored.text) return result;
 
         if (stored.isCleared) {
-          // A new marker would revive the keys that an interrupted clear left behind.
+          // A new marker would make the orphaned keys of an interrupted clear valid again.
           await removeOrphanedKeys();
           for (const markerKey of JOURNAL_MARKER_KEYS) {
             await driver.writeValue(markerKey, MARKER_TEXT);

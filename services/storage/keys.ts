@@ -8,7 +8,7 @@ export function createKey(scope: StorageScope, name: string): string {
 export const JOURNAL_KEY_PREFIX = createKey('journal', '');
 
 /**
- * Journal-scoped keys count only while at least one marker exists. Removing the last marker is
+ * Journal-scoped keys are valid only while a marker exists. Removing the last marker is
  * therefore an atomic clear that needs no free space. There are two so that the loss of any single
  * key is never mistaken for a clear.
  */

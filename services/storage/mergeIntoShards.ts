@@ -1,4 +1,5 @@
 import type { TastingEntry } from '@/data/journal/types';
+import { groupItems } from '@/data/lists';
 import { yieldToUi } from '@/services/timeSlices';
 import type { Clock } from '@/services/types';
 
@@ -20,17 +21,6 @@ type ShardMergeResult = MergeCounts & {
   storedEntries: TastingEntry[];
   errorCode: StorageErrorCode | null;
 };
-
-function groupByShardKey(entries: readonly TastingEntry[]): Map<string, TastingEntry[]> {
-  const groups = new Map<string, TastingEntry[]>();
-  for (const entry of entries) {
-    const key = getShardKey(entry.id);
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
-  }
-  return groups;
-}
 
 function mergeEntry(entriesById: Map<string, TastingEntry>, incoming: TastingEntry): EntryOutcome {
   const stored = entriesById.get(incoming.id);
@@ -56,7 +46,7 @@ export async function mergeIntoShards(
   let errorCode: StorageErrorCode | null = null;
   let sliceStartTime = clock.now().getTime();
 
-  for (const [key, group] of groupByShardKey(entries)) {
+  for (const [key, group] of groupItems(entries, (entry) => getShardKey(entry.id))) {
     try {
       const outcomes = await updateShard(gateway, key, (entriesById) =>
         group.map((entry) => mergeEntry(entriesById, entry)),
@@ -67,7 +57,7 @@ export async function mergeIntoShards(
       }
     } catch (error) {
       errorCode = getStorageErrorCode(error, 'write_failed');
-      // One unreadable shard must not keep the entries of the others out.
+      // One unreadable shard must not prevent the writes to the other shards.
       if (errorCode !== 'read_failed') break;
     }
     if (clock.now().getTime() - sliceStartTime >= TIME_SLICE_MS) {

@@ -4,7 +4,8 @@ import { Bar } from '@/components/ui/Bar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { FAMILIES_BY_ID, type FamilyId } from '@/content/families';
-import { MAX_RATING, type RatedGroup } from '@/data/passport/palate';
+import { MAX_RATING } from '@/data/journal/types';
+import type { RatedGroup } from '@/data/passport/palate';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 

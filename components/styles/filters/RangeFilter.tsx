@@ -18,7 +18,7 @@ export function RangeFilter({ metric, filters, context }: FilterOptionsProps & {
   const scale = METRIC_SCALES[metric];
   const range = filters[metric];
 
-  /** A thumb that passes the other one pushes it along. */
+  /** If `value` crosses the other bound, both bounds are set to `value`. */
   function changeBound(bound: 'min' | 'max', value: number) {
     const nextRange = {
       min: Math.min(range.min, value),
