@@ -106,7 +106,7 @@ test('a swiped entry is deleted after confirmation and returns with Undo', async
   await expect(page.getByTestId('entry-row')).toContainText('Low Tide');
 });
 
-test('a row still opens after a cancelled swipe', async ({ page }) => {
+test('a row still opens after a canceled swipe', async ({ page }) => {
   await openApp(page, { path: '/journal', entries: [createEntry()] });
   await swipeLeft(page.getByTestId('entry-row'));
   await getButton(page, 'Cancel').click();

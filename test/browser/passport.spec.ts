@@ -1,5 +1,5 @@
 import { createSampleEntries } from '@/dev/sampleJournal';
-import { FAMILY_ENTRIES } from '@/test/unit/passport/familyEntries';
+import { FAMILY_ENTRIES } from '@/test/support/familyEntries';
 
 import {
   getButton,

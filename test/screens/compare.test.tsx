@@ -1,13 +1,13 @@
 import { screen, within } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
-import { pressButton, pressElement, renderApp } from './support/renderApp';
+import { pressButton, pressTestId, renderApp } from './support/renderApp';
 
 async function renderComparison({ fontScale = 1, settings = {} } = {}) {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
   const rendered = await renderApp({ url: '/style/dubbel', settings });
   await pressButton('Add to compare');
-  await pressElement(screen.getByTestId('open-compare'));
+  await pressTestId('open-compare');
   await pressButton('Add Quadrupel');
   return rendered;
 }
@@ -49,7 +49,7 @@ test('removing one of two columns shows "Add another style"', async () => {
 test('each comparison of two or three styles is tracked', async () => {
   const { analytics } = await renderComparison();
   await pressButton('Add a third style');
-  await pressElement(screen.getByTestId('style-option-doppelbock'));
+  await pressTestId('style-option-doppelbock');
   expect(analytics.events.filter(({ name }) => name === 'compare_viewed')).toMatchObject([
     { props: { styleIds: ['dubbel', 'quadrupel'] } },
     { props: { styleIds: ['dubbel', 'quadrupel', 'doppelbock'] } },

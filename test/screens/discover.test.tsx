@@ -2,7 +2,7 @@ import { screen, within } from 'expo-router/testing-library';
 
 import { ORIGIN_NOTES, WEEKLY_STORIES } from '@/content/stories';
 
-import { advanceTime, pressButton, pressElement, renderApp } from './support/renderApp';
+import { advanceTime, pressButton, pressTestId, renderApp } from './support/renderApp';
 
 const [FIRST_STORY, SECOND_STORY] = WEEKLY_STORIES;
 
@@ -38,8 +38,8 @@ test('before the first week only the notes are shown', async () => {
 test('the cover leads to a linked style, and each view is tracked', async () => {
   const { analytics } = await renderDiscover('2026-10-12T12:00');
   const [styleId] = FIRST_STORY.styleIds;
-  await pressElement(screen.getByTestId('cover-story'));
-  await pressElement(screen.getByTestId(`story-card-${styleId}`));
+  await pressTestId('cover-story');
+  await pressTestId(`story-card-${styleId}`);
   expect(analytics.events.filter(({ name }) => name !== 'app_opened')).toEqual([
     { name: 'discover_viewed', props: {} },
     { name: 'story_viewed', props: { storyId: FIRST_STORY.id } },

@@ -5,11 +5,18 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { createEntry } from '@/test/support/entryFactory';
 
 import { fireStarTouch, getRowLabels, saveEntryForm, tapStar } from './support/entryForm';
-import { advanceTime, pressButton, pressElement, renderApp, typeText } from './support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressTestId,
+  renderApp,
+  typeText,
+} from './support/renderApp';
 
 async function openNewEntry(options = {}) {
   const rendered = await renderApp({ url: '/journal', ...options });
-  await pressElement(screen.getByTestId('journal-add'));
+  await pressTestId('journal-add');
   return rendered;
 }
 
@@ -95,7 +102,7 @@ describe('saving', () => {
 
   test('editing replaces the entry', async () => {
     await renderApp({ url: '/journal', entries: [createEntry({ brewery: '' })] });
-    await pressElement(screen.getByTestId('entry-row'));
+    await pressTestId('entry-row');
     await saveEntryForm('High Tide');
     expect(getRowLabels()).toEqual(['High Tide, 4 out of 5 stars, May 14, 2026']);
   });
@@ -105,7 +112,7 @@ describe('saving', () => {
       url: '/journal',
       entries: [createEntry({ styleId: 'gose', note: 'Old note' })],
     });
-    await pressElement(screen.getByTestId('entry-row'));
+    await pressTestId('entry-row');
     await pressButton('Log again');
     tapStar(2);
     await pressButton('Save');
@@ -124,7 +131,7 @@ describe('suggestions', () => {
   test('picking a past beer fills its brewery and style and recalls the rating', async () => {
     await openNewEntry({ entries: [createEntry({ styleId: 'gose' })] });
     await typeText('entry-name', 'low');
-    await pressElement(screen.getByTestId('beer-suggestion'));
+    await pressTestId('beer-suggestion');
     expect(screen.getByTestId('entry-brewery')).toHaveDisplayValue('Harbor Works');
     expect(screen.getByRole('button', { name: 'Remove style: Gose' })).toBeVisible();
     expect(screen.getByText('You gave this 4 in May')).toBeVisible();
@@ -148,7 +155,7 @@ describe('drafts', () => {
   test('a half-written entry survives closing the form', async () => {
     await openNewEntry();
     await abandonEntry('Low Ti');
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('Low Ti');
   });
 
@@ -163,13 +170,13 @@ describe('drafts', () => {
   test('logging from a style does not overwrite another draft', async () => {
     await openNewEntry();
     await abandonEntry('Low Ti');
-    await pressElement(screen.getByTestId('tab-styles'));
-    await pressElement(screen.getByTestId('style-card-german-pils'));
+    await pressTestId('tab-styles');
+    await pressTestId('style-card-german-pils');
     await pressButton('Log a tasting');
     await saveEntryForm('Keller Pils');
     await pressButton('Back');
-    await pressElement(screen.getByTestId('tab-journal'));
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('tab-journal');
+    await pressTestId('journal-add');
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('Low Ti');
   });
 
@@ -186,14 +193,14 @@ describe('drafts', () => {
     await openNewEntry();
     await pressElement(screen.getByRole('radio', { name: 'Yesterday' }));
     await pressButton('Close');
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
   });
 
   test('Discard empties a restored draft', async () => {
     await openNewEntry();
     await abandonEntry('Low Ti');
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     await pressButton('Discard');
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('');
   });
@@ -207,7 +214,7 @@ describe('drafts', () => {
     await pressButton('Save and add another');
     act(() => onChangeText('Salty'));
     await pressButton('Close');
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     await saveEntryForm('Night Ferry');
     expect(getRowLabels()).toContain('Low Tide, 4 out of 5 stars, Today');
   });
@@ -215,7 +222,7 @@ describe('drafts', () => {
   test('a saved entry leaves no draft', async () => {
     await openNewEntry();
     await saveEntryForm('Low Tide');
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('');
   });
 });

@@ -12,6 +12,7 @@ import {
   NOW,
   pressButton,
   pressElement,
+  pressTestId,
   renderApp,
   typeText,
 } from './support/renderApp';
@@ -42,7 +43,7 @@ test('an answer shows the known style with its reason and drops the unknown id',
 test('an answer card opens Style detail', async () => {
   const { app } = await renderGuide();
   await sendRequest();
-  await pressElement(screen.getByTestId('guide-card-witbier'));
+  await pressTestId('guide-card-witbier');
   expect(app.getPathname()).toBe('/style/witbier');
 });
 

@@ -14,6 +14,7 @@ import {
   NOW,
   pressButton,
   pressElement,
+  pressTestId,
   renderApp,
   typeText,
 } from './support/renderApp';
@@ -54,7 +55,7 @@ async function swipeRow(translationX: number) {
 
 async function deleteFirstRow() {
   requestDelete();
-  await pressElement(screen.getByTestId('delete-confirm'));
+  await pressTestId('delete-confirm');
 }
 
 describe('list', () => {
@@ -141,9 +142,9 @@ describe('deleting', () => {
 
   test('a delete from the edit view can be undone in the list', async () => {
     await openJournal({ entries: [gose] });
-    await pressElement(screen.getByTestId('entry-row'));
+    await pressTestId('entry-row');
     await pressButton('Delete tasting');
-    await pressElement(screen.getByTestId('delete-confirm'));
+    await pressTestId('delete-confirm');
     await pressButton('Undo');
     expect(getBeerNames()).toEqual(['Low Tide']);
   });
@@ -175,7 +176,7 @@ describe('storage faults', () => {
     storage.faults = { unreadableKeys };
     await openJournal({ services: { storage } });
     storage.faults = {};
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     await saveEntryForm('New Pour');
     expect(getBeerNames()).toEqual(['Low Tide', 'New Pour', 'Night Ferry']);
   });
@@ -193,7 +194,7 @@ describe('storage faults', () => {
     const storage = await createStorage();
     await openJournal({ services: { storage } });
     storage.faults = { isFull: true };
-    await pressElement(screen.getByTestId('journal-add'));
+    await pressTestId('journal-add');
     await saveEntryForm('New Pour');
     expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
     expect(screen.getByTestId('entry-name')).toHaveDisplayValue('New Pour');

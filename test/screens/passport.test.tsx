@@ -5,9 +5,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { STYLE_IDS } from '@/content/styleIds';
 import { createEntry } from '@/test/support/entryFactory';
-import { FAMILY_ENTRIES } from '@/test/unit/passport/familyEntries';
+import { FAMILY_ENTRIES } from '@/test/support/familyEntries';
 
-import { advanceTime, pressElement, renderApp, typeText } from './support/renderApp';
+import { advanceTime, pressTestId, renderApp, typeText } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -17,10 +17,6 @@ jest.mock('expo-haptics', () => ({
 beforeEach(() => {
   jest.clearAllMocks();
 });
-
-async function pressTestId(testID: string) {
-  await pressElement(screen.getByTestId(testID));
-}
 
 function queryConfetti() {
   return screen.queryByTestId('completion-confetti', { includeHiddenElements: true });
@@ -119,14 +115,11 @@ describe('the stamp landing', () => {
 
   test('is announced', async () => {
     await saveAndAddAnother();
-    if (Platform.OS === 'ios') {
-      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-        'Lager stamp earned',
-        { queue: true },
-      );
-    } else {
-      expect(screen.getByText('Lager stamp earned')).toHaveProp('aria-live', 'polite');
-    }
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Lager stamp earned',
+      { queue: true },
+    );
+    expect(screen.getByText('Lager stamp earned')).toHaveProp('aria-live', 'polite');
   });
 
   test('plays a heavy haptic on impact', async () => {

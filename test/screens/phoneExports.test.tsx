@@ -1,6 +1,6 @@
 import { fileContents, resetFileMocks, sharingMock } from './support/fileMocks';
-import { advanceTime, renderApp } from './support/renderApp';
-import { pressTestId, renderSettings } from './support/renderSettings';
+import { advanceTime, pressTestId, renderApp } from './support/renderApp';
+import { renderSettings } from './support/renderSettings';
 
 jest.mock('expo-file-system', () => {
   const { fileContents, fileSystemMock } = jest.requireActual('./support/fileMocks');

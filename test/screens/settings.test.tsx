@@ -5,8 +5,14 @@ import { settings as settingsText } from '@/i18n/en/settings';
 import { createEntry } from '@/test/support/entryFactory';
 
 import { fileContents, resetFileMocks, sharingMock } from './support/fileMocks';
-import { advanceTime, pressButton, pressElement, renderApp } from './support/renderApp';
-import { pressTestId, renderSettings } from './support/renderSettings';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressTestId,
+  renderApp,
+} from './support/renderApp';
+import { renderSettings } from './support/renderSettings';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fileMocks').fileSystemMock);
 jest.mock('expo-sharing', () => jest.requireActual('./support/fileMocks').sharingMock);

@@ -3,7 +3,14 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { createEntry } from '@/test/support/entryFactory';
 
-import { advanceTime, pressButton, pressElement, renderApp, typeText } from './support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressTestId,
+  renderApp,
+  typeText,
+} from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -24,7 +31,7 @@ async function selectOption(name: string) {
 async function selectFromChip(groupName: string, optionName: string) {
   await pressButton(groupName);
   await selectOption(optionName);
-  await pressElement(screen.getByTestId('show-styles'));
+  await pressTestId('show-styles');
 }
 
 describe('style list', () => {
@@ -58,7 +65,7 @@ describe('style list', () => {
     expect(screen.getByText('6 of 50 styles')).toBeVisible();
   });
 
-  test('a style outside the catalog is labelled as the closest match', async () => {
+  test('a style outside the catalog is labeled as the closest match', async () => {
     await renderApp();
     await typeText('style-search', 'maibock');
     expect(

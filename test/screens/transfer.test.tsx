@@ -13,8 +13,14 @@ import {
   readText,
   resetFileMocks,
 } from './support/fileMocks';
-import { advanceTime, pressButton, pressElement, renderApp } from './support/renderApp';
-import { pressTestId, renderSettings } from './support/renderSettings';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressTestId,
+  renderApp,
+} from './support/renderApp';
+import { renderSettings } from './support/renderSettings';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fileMocks').fileSystemMock);
 jest.mock(

@@ -22,7 +22,7 @@ export type FaultyStorage = MemoryStorage & {
   faults: Faults;
   /** Every successful write in order. `value` is null for a removal. */
   writes: { key: string; value: string | null }[];
-  /** Holds every read until the returned function is called. */
+  /** Blocks every read until the returned function is called. */
   pauseReads(): () => void;
 };
 

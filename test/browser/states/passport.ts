@@ -7,7 +7,7 @@ import { createStorageSnapshot } from '@/dev/storageSnapshot';
 import { seedLocalStorage } from '@/scripts/support/chromium';
 import { getShardKey } from '@/services/storage/shards';
 import { createEntry } from '@/test/support/entryFactory';
-import { FAMILY_ENTRIES } from '@/test/unit/passport/familyEntries';
+import { FAMILY_ENTRIES } from '@/test/support/familyEntries';
 
 import { getVisibleText, launchApp, openApp, tapStar } from '../support/actions';
 import type { ScreenState } from './screenState';

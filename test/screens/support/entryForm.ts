@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressElement, typeText } from './renderApp';
+import { pressTestId, typeText } from './renderApp';
 
 const STAR_CELL_WIDTH = 52;
 
@@ -24,7 +24,7 @@ export function tapStar(starCount: number) {
 export async function saveEntryForm(beerName: string) {
   await typeText('entry-name', beerName);
   tapStar(4);
-  await pressElement(screen.getByTestId('entry-save'));
+  await pressTestId('entry-save');
 }
 
 export function getRowLabels(): string[] {

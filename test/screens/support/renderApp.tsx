@@ -49,6 +49,10 @@ export async function pressElement(element) {
   await advanceTime();
 }
 
+export async function pressTestId(testID: string) {
+  await pressElement(screen.getByTestId(testID));
+}
+
 export async function pressButton(name: string | RegExp) {
   await pressElement(screen.getByRole('button', { name }));
 }

@@ -1,10 +1,8 @@
-import { screen } from 'expo-router/testing-library';
-
 import { createStorageSnapshot, type SnapshotContents } from '@/dev/storageSnapshot';
 import { createFaultyStorage } from '@/test/standIns/faultyStorage';
 import { createMemoryStorage } from '@/test/standIns/memoryStorage';
 
-import { pressElement, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 /** Opens Settings on a storage that records writes and accepts faults. */
 export async function renderSettings(contents: SnapshotContents = {}) {
@@ -16,8 +14,4 @@ export async function renderSettings(contents: SnapshotContents = {}) {
     storage,
     getStoredText: () => Object.values(storage.getSnapshot()).join('\n'),
   };
-}
-
-export function pressTestId(testID: string) {
-  return pressElement(screen.getByTestId(testID));
 }

@@ -76,6 +76,11 @@ describe('restoreBackup', () => {
 
     expect(result).toMatchObject({ addedCount: 9, errorCode: null });
     expect(getBackedUpState(await relaunchApp(target))).toEqual(getBackedUpState(source));
+  });
+
+  it('tracks backup_restored with its counts', async () => {
+    const target = await launchApp();
+    await restoreBackup(target.stores, createBackup(await launchFilledApp()));
     expect(target.events).toContainEqual({
       name: 'backup_restored',
       props: { addedCount: 9, updatedCount: 0 },

@@ -5,6 +5,8 @@ import { ORIGIN_NOTES, PAIRING_NOTES, STORIES, WEEKLY_STORIES } from '@/content/
 import { STYLE_IDS } from '@/content/styleIds';
 import { addLocalDays, isLocalDate, parseLocalDate } from '@/data/dates';
 
+import { findDuplicates } from './findDuplicates';
+
 const FIRST_WEEK_START = '2026-10-12';
 const TEMPERATURE_PATTERN = /[°º℃℉]|\d\s?[CF]\b|\d[\s-]degrees?\b|celsius|centigrade|fahrenheit/i;
 const MARKUP_PATTERN = /[*_#<>[\]]|https?:/;
@@ -15,10 +17,6 @@ function findIds<T extends { id: string }>(
   predicate: (story: T) => boolean,
 ) {
   return stories.filter(predicate).map((story) => story.id);
-}
-
-function findDuplicates(values: readonly string[]) {
-  return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 function isOutOfRange(value: number, min: number, max: number) {

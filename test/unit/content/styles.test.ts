@@ -8,12 +8,10 @@ import type { Style } from '@/content/types';
 import { findStyle } from '@/data/catalog';
 import { foldText } from '@/data/text';
 
+import { findDuplicates } from './findDuplicates';
+
 function findInvalidIds(isValid: (style: Style) => boolean) {
   return STYLES.filter((style) => !isValid(style)).map((style) => style.id);
-}
-
-function findDuplicates(values: readonly string[]) {
-  return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 function isBetween(value: number, min: number, max: number) {

@@ -124,14 +124,14 @@ it('lets a timer run once a time slice has elapsed', async () => {
 });
 
 it('turns every row of any sheet into a valid entry or a skipped row', async () => {
-  const cell = (...examples) =>
+  const createCellArbitrary = (...examples) =>
     fc.oneof(fc.constantFrom('', ...examples), fc.string({ maxLength: 120, size: 'max' }));
   const row = fc.tuple(
     fc.nat(),
-    cell('Echo', 'Total', 'a - b'),
-    cell('Gose'),
-    cell('4', '9,5', '★★'),
-    cell('3/4/24', '2024-02-30', '45000'),
+    createCellArbitrary('Echo', 'Total', 'a - b'),
+    createCellArbitrary('Gose'),
+    createCellArbitrary('4', '9,5', '★★'),
+    createCellArbitrary('3/4/24', '2024-02-30', '45000'),
   );
   const property = fc.asyncProperty(fc.array(row, { minLength: 1 }), async (rows) => {
     const { entries, skipped } = await previewText(

@@ -13,13 +13,18 @@ async function readStoredDrafts(app) {
 }
 
 describe('drafts', () => {
-  it('apply at once and survive a restart as typed', async () => {
+  it('apply before the write completes', async () => {
     const app = await launchApp();
     const draft = createDraft(' Low T');
     const write = app.draft.saveDraft(NEW_KEY, draft);
     expect(app.draft.drafts).toEqual({ [NEW_KEY]: draft });
-
     await write;
+  });
+
+  it('survive a restart untrimmed', async () => {
+    const app = await launchApp();
+    const draft = createDraft(' Low T');
+    await app.draft.saveDraft(NEW_KEY, draft);
     expect((await readStoredDrafts(app))[0]?.fields).toEqual(draft.fields);
   });
 

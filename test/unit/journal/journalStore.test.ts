@@ -33,18 +33,26 @@ describe('saveEntry', () => {
     expect(app.events).toHaveLength(1);
   });
 
-  it('orders by date, then by creation, and an edited note does not reorder', async () => {
+  it('orders entries by date, then by createdAt', async () => {
     const app = await launchApp();
     for (const [id, overrides] of [
       ['first', {}],
       ['second', {}],
       ['backdated', { date: '2020-01-01' }],
-      ['first', { note: 'Edited' }],
     ] as const) {
       app.advanceMinutes(1);
       await app.journal.saveEntry(id, createFields(overrides));
     }
     expect(app.journal.entries.map(({ id }) => id)).toEqual(['second', 'first', 'backdated']);
+  });
+
+  it('keeps the order when a note is edited', async () => {
+    const app = await launchAppWithEntries([
+      createEntry({ id: 'first', createdAt: '2026-05-14T19:00:00.000Z' }),
+      createEntry({ id: 'second', createdAt: '2026-05-14T20:00:00.000Z' }),
+    ]);
+    await app.journal.saveEntry('first', createFields({ note: 'Edited' }));
+    expect(app.journal.entries.map(({ id }) => id)).toEqual(['second', 'first']);
   });
 
   it('keeps the identity of the other entries', async () => {
@@ -80,7 +88,7 @@ describe('saveEntry', () => {
 });
 
 describe('undoDeletions', () => {
-  it('brings back two quick deletes with their ids, stamp dates and page date', async () => {
+  it('restores two quick deletes with their ids, stamp dates and page date', async () => {
     const app = await launchApp();
     await completePassport(app);
     await app.journal.markCompletionSeen();
@@ -98,7 +106,7 @@ describe('undoDeletions', () => {
     expect((await relaunchApp(app)).journal).toMatchObject({ entries, passport });
   });
 
-  it('brings back one entry after a double tap on Delete and on Undo', async () => {
+  it('restores one entry after a double tap on Delete and on Undo', async () => {
     const entry = createEntry();
     const app = await launchAppWithEntries([entry]);
     const deletions = await Promise.all([1, 2].map(() => app.journal.deleteEntry(entry.id)));

@@ -37,19 +37,23 @@ async function exportDamagedItems(app) {
 }
 
 describe('a truncated value', () => {
-  const truncate = (text) => text.slice(0, -40);
+  const truncateText = (text) => text.slice(0, -40);
 
-  it('opens the other keys and the entries before the cut, and reports the damage', async () => {
-    const app = await launchWithChangedText(shardKey, truncate);
+  it('loads its complete entries and the other keys without a write', async () => {
+    const app = await launchWithChangedText(shardKey, truncateText);
 
     expect(getSortedIds(app.journal)).toEqual([firstId, 'other']);
     expect(app.journal).toMatchObject({ status: 'loaded', damagedCount: 1 });
-    expect(app.events).toEqual([{ name: 'storage_fault', props: { kind: 'damaged_data' } }]);
     expect(app.storage.writes).toEqual([]);
   });
 
+  it('is tracked as damaged_data', async () => {
+    const app = await launchWithChangedText(shardKey, truncateText);
+    expect(app.events).toEqual([{ name: 'storage_fault', props: { kind: 'damaged_data' } }]);
+  });
+
   it('can be exported unchanged after a later save to its key', async () => {
-    const app = await launchWithChangedText(shardKey, truncate);
+    const app = await launchWithChangedText(shardKey, truncateText);
     const content = await app.memory.getItem(shardKey);
     await app.journal.saveEntry(newId, createFields());
 
@@ -58,8 +62,8 @@ describe('a truncated value', () => {
     expect(await exportDamagedItems(restarted)).toEqual([{ key: shardKey, content }]);
   });
 
-  it('stays set aside, without reviving the entry, when its last entry is deleted', async () => {
-    const app = await launchWithChangedText(shardKey, truncate);
+  it('stays set aside, without restoring the entry, when its last entry is deleted', async () => {
+    const app = await launchWithChangedText(shardKey, truncateText);
     await app.journal.deleteEntry(firstId);
     expect((await relaunchApp(app)).journal).toMatchObject({
       damagedCount: 1,
@@ -157,17 +161,20 @@ describe('data from a newer version', () => {
     expect(JSON.parse(app.memory.getSnapshot()[shardKey]!).origin).toBe('tablet');
   });
 
-  it.each([shardKey, ...JOURNAL_MARKER_KEYS])('at %s is reported and left alone', async (key) => {
-    const { journal, storage } = await launchWithChangedEnvelope(key, (envelope) =>
-      Object.assign(envelope, { version: 2 }),
-    );
-    const expectedError = { code: 'newer_version' };
+  it.each([shardKey, ...JOURNAL_MARKER_KEYS])(
+    'at %s is reported and never written',
+    async (key) => {
+      const { journal, storage } = await launchWithChangedEnvelope(key, (envelope) =>
+        Object.assign(envelope, { version: 2 }),
+      );
+      const expectedError = { code: 'newer_version' };
 
-    expect(journal).toMatchObject({ status: 'failed', errorCode: 'newer_version' });
-    await expect(journal.saveEntry('last', createFields())).rejects.toMatchObject(expectedError);
-    await expect(journal.deleteEntry('other')).rejects.toMatchObject(expectedError);
-    await expect(journal.clearJournal()).rejects.toMatchObject(expectedError);
-    expect((await journal.mergeEntries([createEntry()])).errorCode).toBe('newer_version');
-    expect(storage.writes).toEqual([]);
-  });
+      expect(journal).toMatchObject({ status: 'failed', errorCode: 'newer_version' });
+      await expect(journal.saveEntry('last', createFields())).rejects.toMatchObject(expectedError);
+      await expect(journal.deleteEntry('other')).rejects.toMatchObject(expectedError);
+      await expect(journal.clearJournal()).rejects.toMatchObject(expectedError);
+      expect((await journal.mergeEntries([createEntry()])).errorCode).toBe('newer_version');
+      expect(storage.writes).toEqual([]);
+    },
+  );
 });

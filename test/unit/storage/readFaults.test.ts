@@ -64,7 +64,7 @@ describe('a read that fails at launch', () => {
 });
 
 describe('a slow read at launch', () => {
-  it('holds a save until the load ends and never publishes a partial journal', async () => {
+  it('defers a save until the load ends and never publishes a partial journal', async () => {
     const app = await createUnloadedApp();
     const publishedCounts: number[] = [];
     app.stores.journal.subscribe(({ entries }) => publishedCounts.push(entries.length));

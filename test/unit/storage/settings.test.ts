@@ -97,7 +97,7 @@ describe('settings', () => {
     });
   });
 
-  it('leave a record of a newer version alone', async () => {
+  it('never write to a record of a newer version', async () => {
     const app = createApp();
     await app.memory.setItem(SETTINGS_KEY, '{"version":2,"data":{}}');
     await app.loadStores();

@@ -143,6 +143,11 @@ describe('full storage', () => {
     });
     expect(app.journal).toBe(stateBefore);
     expect(app.memory.getSnapshot()).toEqual(snapshotBefore);
+  });
+
+  it('tracks a rejected save as write_failed', async () => {
+    const app = await launchFullApp();
+    await app.journal.saveEntry('next', createFields()).catch(() => undefined);
     expect(app.events.at(-1)).toEqual({ name: 'storage_fault', props: { kind: 'write_failed' } });
   });
 

@@ -1,6 +1,7 @@
 import { FAMILIES } from '@/content/families';
 import { getFamilyStyles } from '@/data/catalog';
-import { createEntry } from '@/test/support/entryFactory';
+
+import { createEntry } from './entryFactory';
 
 /** One entry per family, in family order, which together complete the page on May 18, 2026. */
 export const FAMILY_ENTRIES = FAMILIES.map(({ id, name, order }) =>
