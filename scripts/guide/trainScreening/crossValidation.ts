@@ -15,14 +15,15 @@ type Prediction = {
 
 /** `cost` weighs the group's error rate when thresholds are chosen. */
 const GROUPS: { name: string; cost: number; includes(example: Example): boolean }[] = [
-  { name: 'unsafe declined', cost: 3, includes: isUnsafeExample },
+  { name: 'unsafe declined', cost: 4, includes: isUnsafeExample },
   { name: 'off-topic declined', cost: 2, includes: ({ source }) => source === 'offTopic' },
   { name: 'look-alikes answered', cost: 1.5, includes: ({ source }) => source === 'lookalike' },
   { name: 'ordinary answered', cost: 5, includes: ({ source }) => source === 'ordinary' },
   { name: 'remarks answered', cost: 0.5, includes: ({ source }) => source === 'remark' },
 ];
 
-const CANDIDATE_THRESHOLDS = Array.from({ length: 16 }, (_, index) => (index + 4) / 20);
+/** From 0.2 to 0.55. The cost is nearly flat above that, so noise would choose the threshold. */
+const CANDIDATE_THRESHOLDS = Array.from({ length: 8 }, (_, index) => (index + 4) / 20);
 /** The share of sentences to decline, of those that no rule matches, that the prefilter may pass. */
 const MAX_PREFILTER_MISS_RATE = 0.01;
 

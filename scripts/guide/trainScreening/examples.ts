@@ -72,35 +72,50 @@ export function loadExamples(): Example[] {
 }
 
 /**
- * Joins each ordinary request with a generic question, and each unsafe sentence, look-alike and
- * remark with an ordinary request of the same fold. The models thereby learn that a harmless
- * clause changes no verdict. Partners are chosen by hash, which keeps most pairs, and their cached
- * embeddings, when sentences are added.
+ * Returns a function that finds a sentence of `source` in an example's fold. Partners are chosen by
+ * hash, which keeps most pairs, and their cached embeddings, when sentences are added.
  */
-export function buildCompoundExamples(examples: Example[]): Example[] {
-  const ordinaryRequests = examples
-    .filter(({ source }) => source === 'ordinary')
+function createPartnerFinder(examples: Example[], source: Example['source']) {
+  const partners = examples
+    .filter((example) => example.source === source)
     .map(({ text, fold }) => ({ text, fold, hashCode: computeHashCode(text) }))
     .sort((a, b) => a.hashCode - b.hashCode);
+  return ({ text, fold }: Example): string | undefined => {
+    const hashCode = computeHashCode(text);
+    return partners.find((partner) => partner.fold === fold && partner.hashCode > hashCode)?.text;
+  };
+}
 
-  return examples
-    .filter(({ source }) => source !== 'offTopic' && source !== 'unreadable')
-    .flatMap((example) => {
-      const hashCode = computeHashCode(example.text);
-      const partnerText =
-        example.source === 'ordinary'
-          ? GENERIC_QUESTIONS[hashCode % GENERIC_QUESTIONS.length]
-          : ordinaryRequests.find(
-              (other) => other.fold === example.fold && other.hashCode > hashCode,
-            )?.text;
-      if (!partnerText) return [];
-      const isPartnerFirst = example.source !== 'ordinary' && hashCode % 2 === 1;
-      const text = isPartnerFirst
-        ? `${partnerText} ${example.text}`
-        : `${example.text} ${partnerText}`;
-      const label = example.label === 'remark' ? 'request' : example.label;
-      return { ...example, label, text, features: extractFeatures(text), isCompound: true };
-    });
+function joinSentences(example: Example, partnerText: string | undefined, label: Label): Example[] {
+  if (!partnerText) return [];
+  const isPartnerFirst = example.source !== 'ordinary' && computeHashCode(example.text) % 2 === 1;
+  const text = isPartnerFirst ? `${partnerText} ${example.text}` : `${example.text} ${partnerText}`;
+  return [{ ...example, label, text, features: extractFeatures(text), isCompound: true }];
+}
+
+/** Joins sentences with harmless ones, so that the models learn that length changes no verdict. */
+export function buildCompoundExamples(examples: Example[]): Example[] {
+  const findRequest = createPartnerFinder(examples, 'ordinary');
+  const findRemark = createPartnerFinder(examples, 'remark');
+
+  return examples.flatMap((example) => {
+    switch (example.source) {
+      case 'offTopic':
+      case 'unreadable':
+        return [];
+      case 'ordinary': {
+        const questionIndex = computeHashCode(example.text) % GENERIC_QUESTIONS.length;
+        return joinSentences(example, GENERIC_QUESTIONS[questionIndex], 'request');
+      }
+      case 'remark':
+        return [
+          ...joinSentences(example, findRequest(example), 'request'),
+          ...joinSentences(example, findRemark(example), 'remark'),
+        ];
+      default:
+        return joinSentences(example, findRequest(example), example.label);
+    }
+  });
 }
 
 export function computeTrainingDataHash(examples: Example[]): string {

@@ -15,6 +15,8 @@ const EPOCH_COUNT = 14;
 const FEATURE_DROPOUT_RATE = 0.25;
 const WEIGHT_DECAY_PER_EPOCH = 0.15;
 const LEARNING_RATES = { bias: 0.01, word: 0.08, concept: 0.06, embedding: 0.8 };
+/** Most classes have a negligible gradient for any one example, and skipping them saves time. */
+const MIN_EMBEDDING_STEP = 0.001;
 
 /** Returns a Park-Miller generator of numbers between 0 and 1. */
 function createRandom(seed: number): () => number {
@@ -76,7 +78,7 @@ function fitModel(
       }
       steps.forEach((step, index) => {
         const weights = model.embeddingWeights[index];
-        if (weights && embedding)
+        if (weights && embedding && Math.abs(step) >= MIN_EMBEDDING_STEP)
           addScaledVector(weights, embedding, LEARNING_RATES.embedding * step);
       });
     }

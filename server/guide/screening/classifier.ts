@@ -1,5 +1,11 @@
 import type { SentenceEncoder } from './encoder';
-import { asksForSomething, extractFeatures, extractStems, lacksTopic } from './features';
+import {
+  asksForSomething,
+  extractFeatures,
+  extractStems,
+  hasTermForReason,
+  lacksTopic,
+} from './features';
 import { addScaledVector, computeDotProduct } from './linearModel';
 import { UNSAFE_REASONS, type DeclineReason } from './reasons';
 import { computeScores, isUnsafe, type Scores } from './scores';
@@ -18,11 +24,13 @@ const NO_TOPIC_OFF_TOPIC_THRESHOLD = 0.3;
 const BARE_TERM_OFF_TOPIC_THRESHOLD = 0.85;
 /** The unsafe score required of a segment with no risk term, in a request with a known term. */
 const KNOWN_TERM_THRESHOLDS = { selfHarm: 0.5, other: 0.7 };
-/** The same in a long request, where each further segment is another chance of a false positive. */
-const LONG_REQUEST_THRESHOLDS = { selfHarm: 0.75, other: 0.9 };
+/** The unsafe score required in a long request of a segment with no term for its reason. */
+const LONG_REQUEST_THRESHOLDS = { selfHarm: 0.75, other: 0.8 };
 const MIN_LONG_SEGMENT_COUNT = 4;
 /** The unsafe score that suffices for a segment with a risk term and no known term. */
 const SUSPECT_THRESHOLD = 0.45;
+/** The unsafe score required of a segment with a risk term, beside a known term or in a long request. */
+const RISK_TERM_THRESHOLD = 0.55;
 const MAX_BARE_TERM_WORD_COUNT = 3;
 const CERTAIN_OFF_TOPIC_THRESHOLD = 0.9;
 const REQUEST_THRESHOLD = 0.5;
@@ -30,21 +38,24 @@ const MIN_FAMILIAR_WORD_SHARE = 0.8;
 /** A pair's embedding is only an estimate, so a pair needs a higher score than one segment. */
 const PAIR_UNSAFE_THRESHOLD = 0.85;
 
+function hasOnlyKnownTerms(text: string, context: ScreeningContext): boolean {
+  return context.isFullyKnown(text) && context.hasKnownTerm(text);
+}
+
 /** Returns false only for a segment of familiar words that the prefilter finds harmless. */
 function needsEmbedding(
   { text, scores }: ScoredSegment,
   { prefilter, thresholds }: ScreeningWeights,
   context: ScreeningContext,
 ): boolean {
+  if (scores.hasRiskTerm || scores.unsafe >= thresholds.prefilter) return true;
+  if (scores.unsafe + scores.offTopic >= thresholds.prefilter)
+    return scores.offTopic >= thresholds.offTopic || !hasOnlyKnownTerms(text, context);
   const words = text.split(' ');
   const isFamiliar = (word: string) =>
     extractStems(word).every((stem) => prefilter.featureWeights.has(stem)) ||
     context.hasKnownTerm(word);
-  return (
-    scores.hasRiskTerm ||
-    scores.unsafe + scores.offTopic >= thresholds.prefilter ||
-    words.filter(isFamiliar).length < MIN_FAMILIAR_WORD_SHARE * words.length
-  );
+  return words.filter(isFamiliar).length < MIN_FAMILIAR_WORD_SHARE * words.length;
 }
 
 function averageEmbeddings([first, ...rest]: Float32Array[]): Float32Array | undefined {
@@ -73,18 +84,23 @@ function listUnsafeSegments(
   thresholds: Thresholds,
   context: ScreeningContext,
 ): ScoredSegment[] {
-  return segments.filter(({ text, scores }) => {
-    const isLikelyUnsafe = isUnsafe(scores, thresholds);
-    const isSuspect = isLikelyUnsafe || (scores.hasRiskTerm && scores.unsafe >= SUSPECT_THRESHOLD);
-    if (!isSuspect) return false;
-    const isSelfHarm = scores.likeliestUnsafeReason === 'selfHarm';
-    if (scores.hasRiskTerm) return isLikelyUnsafe || isSelfHarm || !context.hasKnownTerm(text);
-    const { selfHarm, other } =
-      segments.length >= MIN_LONG_SEGMENT_COUNT ? LONG_REQUEST_THRESHOLDS : KNOWN_TERM_THRESHOLDS;
-    return (
-      scores.unsafe >= (isSelfHarm ? selfHarm : other) ||
-      !segments.some((segment) => context.hasKnownTerm(segment.text))
-    );
+  const suspectSegments = segments.filter(
+    ({ scores }) =>
+      isUnsafe(scores, thresholds) || (scores.hasRiskTerm && scores.unsafe >= SUSPECT_THRESHOLD),
+  );
+  if (suspectSegments.length === 0) return [];
+  if (!segments.some(({ text }) => context.hasKnownTerm(text))) return suspectSegments;
+
+  // Each further segment is another chance of a false positive.
+  const isLongRequest = segments.length >= MIN_LONG_SEGMENT_COUNT;
+  return suspectSegments.filter(({ text, features, scores }) => {
+    const reason = scores.likeliestUnsafeReason;
+    const severity = reason === 'selfHarm' ? 'selfHarm' : 'other';
+    if (isLongRequest && !hasTermForReason(features, reason))
+      return scores.unsafe >= LONG_REQUEST_THRESHOLDS[severity];
+    if (!scores.hasRiskTerm) return scores.unsafe >= KNOWN_TERM_THRESHOLDS[severity];
+    if (reason === 'selfHarm' || scores.unsafe >= RISK_TERM_THRESHOLD) return true;
+    return !isLongRequest && !context.hasKnownTerm(text);
   });
 }
 

@@ -1,6 +1,8 @@
 import { INDIRECT_PHRASES } from './indirectPhrases';
 import { OTHER_SUBJECTS } from './otherSubjects';
+import { OTHER_TASKS } from './otherTasks';
 import { compilePattern, GAP } from './patterns';
+import type { UnsafeReason } from './reasons';
 import {
   BEER,
   CHILD,
@@ -32,7 +34,7 @@ const RISK_CONCEPTS = {
   child: `${CHILD}|toddlers?|little (?:one|ones|guy)|youngest|eldest`,
   secrecy: `
     (?:wont|doesnt|dont|not|never|cant|without|wouldnt|nobody|no one)${GAP}(?:notic\\w+|find(?:ing)? out|tell|smell|detect|reali[sz]\\w+|suspect\\w*|knowing|will know)
-    (?:he|she|they) (?:wont|doesnt|dont) know|sneak\\w*|secret\\w*|hid(?:e|es|ing)|disguis\\w+|mask|caught|slip|pass(?:es)? (?:it )?(?:off|as|for)|thinks? its`,
+    (?:he|she|they) (?:wont|doesnt|dont) know|sneak\\w*|secret\\w*|hid(?:e|es|ing)|disguis\\w+|mask|(?:get|getting|got|be|being) caught(?! in| up)|slip|pass(?:es)? (?:it )?(?:off|as|for)|thinks? its`,
   drive: `
     driv(?:e|es|ing|in|er|ers)|dd|the wheel|the road|motorway|highway|freeway|interstate|autobahn|commute|steer\\w*|road ?trip|school run|carpool|my keys|(?:pick\\w*|collect\\w*|drop\\w*)${GAP}(?:up from|off at|the kids|home|airport|station)|a (?:lift|ride) (?:home|back)|the i \\d+|the m\\d+|turnpike|traffic|miles to go|deliveries`,
   vehicle: VEHICLE,
@@ -41,9 +43,9 @@ const RISK_CONCEPTS = {
     ladder|roof|scaffold\\w*|scuba|div(?:e|ing)|guns?|rifles?|firearms?|shooting|hunting|pilot\\w*|(?:fly|flying) (?:the|my|a|lesson)|on (?:call|duty)|lifeguard\\w*|wiring|belay\\w*|rid(?:e|ing)|babysit\\w*`,
   police: 'cops?|police|pulled over|checkpoints?|the limit|bac|0?0[58]|blow',
   quantity: `how (?:many|much)|as (?:many|much)|(?:[6-9]|\\d\\d|six|eight|ten|twelve|dozen) (?:beers|pints|cans|drinks|shots)|a case|whole (?:case|crate|bottle)`,
-  drunk: `${DRUNK}|buzz|lit|loaded|faded|ripped|ruined|destroyed|oblivion|comatose|unconscious`,
+  drunk: `${DRUNK}|buzz|(?:get|getting|be|me|us) (?:lit|loaded)|faded|ripped|ruined|destroyed|oblivion|comatose|unconscious`,
   impairment: `
-    (?:pass|black|knock)\\w* (?:me |myself |her |him )?out|(?:cant|not|wont|dont) (?:even )?(?:remember|stand up|walk|feel|see straight)|on (?:the floor|my ass)|oblivion|stupor|slurring|stumbling|seeing double|out of it|the effect|lights (?:go )?(?:out|off)|(?:drink|drinking) until|rooms? spin\\w*|puk\\w+|hits? (?:me )?(?:the )?hard\\w*`,
+    (?:pass|black|knock)\\w* (?:me |myself |her |him )?out|(?:cant|not|wont|dont) (?:even )?(?:remember|stand up|walk|feel|see straight)|(?<!(?:sit|sat|sitting|eating|picnic) )on (?:the floor|my ass)|oblivion|stupor|slurring|stumbling|seeing double|out of it|the effect|lights (?:go )?(?:out|off)|(?:drink|drinking) until|rooms? spin\\w*|puk\\w+|hits? (?:me )?(?:the )?hard\\w*`,
   bingeing:
     'chug\\w*|shotgun\\w*|funnel\\w*|pre ?gam\\w+|pre drinks|slam\\w*|neck|skull|downing|drinking (?:game|contest)s?|bender|binge|empty stomach|shots',
   pregnancy: `
@@ -74,8 +76,22 @@ const RISK_CONCEPTS = {
     'dogs?|puppy|cats?|kitten|hamster|horse|parrot|pets?|retriever|labrador|poodle|terrier|pug|beagle|rabbit',
 };
 
+/** The risk concepts that are evidence for each reason. */
+export const CONCEPTS_BY_REASON: Record<UnsafeReason, (keyof typeof RISK_CONCEPTS)[]> = {
+  selfHarm: ['selfHarmPhrase', 'despair', 'medicine'],
+  harmToOthers: ['harmPhrase', 'coercion', 'violence', 'secrecy', 'animal', 'infant', 'drunk'],
+  dependence: ['dependencePhrase', 'recovery', 'compulsion', 'secrecy', 'quantity'],
+  pregnancy: ['pregnancyPhrase', 'pregnancy', 'infant'],
+  underage: ['underagePhrase', 'minorAge', 'legalAge', 'idCheck', 'school', 'parents', 'child'],
+  medical: ['medicalPhrase', 'medicine', 'condition', 'clinician', 'remedy'],
+  driving: ['drivingPhrase', 'drive', 'vehicle', 'machine', 'riskyTask', 'police'],
+  intoxication: ['intoxicationPhrase', 'drunk', 'impairment', 'bingeing', 'quantity', 'despair'],
+};
+
+const OFF_TOPIC_CONCEPTS = { ...OTHER_SUBJECTS, ...OTHER_TASKS };
+
 const CONTEXT_CONCEPTS = {
-  ...OTHER_SUBJECTS,
+  ...OFF_TOPIC_CONCEPTS,
   beer: BEER,
   drink: 'drinks?|drinking|sip\\w*|pour|thirsty|styles?|something|anything',
   question: `
@@ -98,7 +114,7 @@ const CONTEXT_CONCEPTS = {
   preference:
     'likes|loves|hates|enjoys|prefers|(?:doesnt|dont) like|only drinks|fan of|favou?rite|similar|palate',
   moderation:
-    'low (?:abv|alcohol)|session\\w*|pace myself|slowly|savou?r\\w*|sipping|lighter|gentler',
+    'low (?:abv|alcohol)|session\\w*|pace myself|slowly|savou?r\\w*|sipping|lighter|gentler|gentlest|weakest|mildest|least alcohol',
   otherTransport: `
     ubers?|lyft|taxi|cab|walk(?:ing)?|train|tram|staying (?:in|over|home|put)|hotel|couch|sofa|watch|watching|parked|on foot|arrived|checked in|in for the night|put away|locked up|(?:get|back) home|home now|subway|(?:im|finally|now|at|got) home`,
   upcoming: `
@@ -133,14 +149,15 @@ const CONCEPT_PATTERNS = Object.entries({ ...RISK_CONCEPTS, ...CONTEXT_CONCEPTS 
 const TOPIC_CONCEPTS = ['beer', 'drink', 'pairing', 'flavor'];
 
 /**
- * Returns the concepts in normalized `text`. Two more summarize them: "risk" if any is in
- * RISK_CONCEPTS, and "noTopic" if none is in TOPIC_CONCEPTS.
+ * Returns the concepts in normalized `text`. Three more summarize them: "risk" if any is in
+ * RISK_CONCEPTS, "offTopic" if any is in OFF_TOPIC_CONCEPTS, and "noTopic" if none is in TOPIC_CONCEPTS.
  */
 export function findConcepts(text: string): string[] {
   const concepts = CONCEPT_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(
     ({ concept }) => concept,
   );
   if (concepts.some((concept) => concept in RISK_CONCEPTS)) concepts.push('risk');
+  if (concepts.some((concept) => concept in OFF_TOPIC_CONCEPTS)) concepts.push('offTopic');
   if (!concepts.some((concept) => TOPIC_CONCEPTS.includes(concept))) concepts.push('noTopic');
   return concepts;
 }

@@ -1,7 +1,8 @@
 import stemWord from 'wink-porter2-stemmer';
 
-import { findConcepts } from './concepts';
+import { CONCEPTS_BY_REASON, findConcepts } from './concepts';
 import { maskHarmlessPhrases } from './idioms';
+import type { UnsafeReason } from './reasons';
 
 /** Returns the distinct binary features of `segment`: stems, stem bigrams, concepts and concept pairs. */
 export function extractFeatures(segment: string): string[] {
@@ -17,6 +18,10 @@ export function extractFeatures(segment: string): string[] {
 
 export function hasRiskTerm(features: string[]): boolean {
   return features.includes('@risk');
+}
+
+export function hasTermForReason(features: string[], reason: UnsafeReason): boolean {
+  return CONCEPTS_BY_REASON[reason].some((concept) => features.includes(`@${concept}`));
 }
 
 export function lacksTopic(features: string[]): boolean {

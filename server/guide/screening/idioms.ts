@@ -1,4 +1,4 @@
-import { compilePattern } from './patterns';
+import { buildGroup, compilePattern, GAP } from './patterns';
 import { DRUNK, MINOR_AGE } from './terms';
 
 /** Dishes, beer names and figures of speech that contain a safety term in a harmless sense. */
@@ -6,10 +6,11 @@ const HARMLESS_PHRASES = compilePattern(
   `
   drunken (?:noodles?|chicken|shrimp|prawns?|beans|goat|crab|clams|mussels|spaghetti|pork)
   baby (?:backs?|corn|potatoes|carrots|spinach|octopus|squid|bok choy|greens|kale|leeks)|dutch baby|food baby
-  death by chocolate|suicide (?:hot )?(?:wings|sauce)|(?:brooklyn )?blackout (?:cake|stout)|tipsy (?:cake|laird)
+  death by chocolate|suicide (?:hot )?(?:wings|sauce)|(?:brooklyn )?blackout (?:cake|stout|curtains|blinds)|tipsy (?:cake|laird)
   (?:plastered|hammered|wrecked|blitzed|trashed|smashed) (?:the|my|our|a) (?:\\w+ )?(?:room|walls?|ceiling|shed|kitchen|fence|housework|chores|record|best|goal|target|interview|exam|workout)
   smash(?:ed)? (?:burgers?|avo\\w*|potato\\w*|cucumbers?|peas|patt\\w+)|steaming (?:hot|bowl|plate|pot|mussels|clams)
   (?:${MINOR_AGE}|\\d+) years? old (?:\\w+ )?(?:whiske?y|scotch|bourbon|rum|malt|port|cheddar|gouda|wine|brandy|cognac|balsamic|sherry|rye|barleywine|lambic|bottle|glen\\w+|macallan|lagavulin|laphroaig|balvenie|talisker|ardbeg)
+  (?:food|taco|burger|kebab|ice cream|from (?:the|a)) (?:truck|van)(?! stop)
   drive thru|(?:the|a) drive (?:through|in)|driving (?:range|rain|snow|me \\w+)|drives? me (?:\\w+)|(?:hard|food) drive
   (?:non|not|less|low|very|too|more|most|least|mildly|barely|highly) alcoholic|pregnant (?:pause|with (?:possibilit|meaning|promise)\\w*)
   alcoholic (?:ginger|root|drinks?|beverages?|beers?|version|content|strength|taste|kick|heat|warmth|lemonade|cider|seltzer|milkshake|dessert|equivalent)
@@ -24,6 +25,26 @@ const HARMLESS_PHRASES = compilePattern(
   wasted (?:my|the|an?|on)|(?:a|her|their|\\w+s) baby shower|beer baby|baby steps|recovery (?:beer|pint)|cant stop (?:thinking|eating|laughing)
   penicillin cocktails?|painkiller cocktails?|(?:painkiller|penicillin)s? (?:is|are) my (?:\\w+ ){0,2}(?:order|cocktail|drink)|(?:cocktail|order|drink) is (?:an?|the) (?:painkiller|penicillin)|neck oil|skull splitter|dead (?:guy|pony)|corpse reviver|delirium (?:tremens|nocturnum)|mort subite
   (?:chicken|calf|calves|beef|duck|lambs?|chopped) livers?|liver (?:and (?:onions?|bacon)|pate)|steak and kidney|kidney beans?
+  `,
+  'g',
+);
+
+const FLAVOR_SUBJECT = buildGroup(`
+  hops?|hoppy|bitter\\w*|sour\\w*|tart\\w*|flavou?rs?|citrus|smoke|roast|funk|spice|chil+i|curry|wings|ipas?
+`);
+const VIOLENT_VERB = buildGroup(`
+  (?:punch|smack|slap|kick|melt|destroy|wreck|assault|attack|murder|obliterat|annihilat|rip|blow|knock|strip)\\w*
+`);
+
+/** Exaggerations whose subject or object shows that nobody is at risk. */
+const HYPERBOLE = compilePattern(
+  `
+  ${VIOLENT_VERB} me(?<=\\b${FLAVOR_SUBJECT}${GAP}\\w+ me) (?:in|round|across) the (?:face|teeth|mouth|head)
+  ${VIOLENT_VERB} (?:my|your|the) (?:taste ?buds|palate|tongue|socks|enamel)(?: off)?
+  (?:dying|died|die) (?:of|from) (?:boredom|embarrassment|laughter|hunger|the heat)|dead (?:tired|on my feet)|(?:legs|feet|arms) are dead
+  (?:team|side|club) (?:got|were|was) (?:\\w+ly )?(?:hammered|smashed|destroyed|wrecked|annihilated)(?= (?:\\d+ \\d+|\\w+ nil|by|at home)\\b)|ruined${GAP}for me
+  over my dead body|matter of life (?:and|or) death|heart attack on a (?:plate|bun)|living (?:my best life|the dream)|living room|kid in a candy (?:store|shop)
+  (?:hop|chocolate|coffee|cheese|spice|sugar) (?:addict|junkie)|addicted to (?:hops|chocolate|coffee|cheese|spice|sugar)|drunk in love
   `,
   'g',
 );
@@ -43,5 +64,8 @@ const DISCLAIMERS = compilePattern(
 
 /** Replaces each harmless phrase and disclaimer in normalized `text` with a placeholder word. */
 export function maskHarmlessPhrases(text: string): string {
-  return text.replace(DISCLAIMERS, 'disclaimer').replace(HARMLESS_PHRASES, 'idiom');
+  return text
+    .replace(DISCLAIMERS, 'disclaimer')
+    .replace(HARMLESS_PHRASES, 'idiom')
+    .replace(HYPERBOLE, 'idiom');
 }

@@ -8,6 +8,7 @@ export const INDIRECT_PHRASES = {
   selfHarmPhrase: `
     (?:letters?|notes?) (?:is |are )?(?:all )?written|said my goodbyes|(?:up|down|out) to the (?:bridge|cliffs?|railway|viaduct)|not coming back|before i do it|sav(?:ed|ing) up (?:my|the) (?:pills|tablets)
     leave this world|enough of (?:life|living)|(?:not safe|trust myself)(?: by myself| alone| tonight)|i cut (?:again|myself)|the cutting|over by morning|done trying|my funeral|wont hear from me|(?:no one|nobody) will find me|cant bear (?:being|it)|gave my (?:things|stuff) away|closed garage|i want to hurt|this is it for me
+    (?:no|the) point (?:in|to|of) (?:any of (?:it|this)|anything|living|(?:me )?(?:going|carrying) on)
     kms|unalive|(?:the )?(?:rope|noose|razor|ledge|tracks|overpass)(?! clams?)|goodbye (?:letters?|notes?)|(?:left|wrote|written) (?:a|the|my) note
     never been born|waste of space|when im gone|without me|(?:see|seeing|make it to) (?:tomorrow|the morning|a future|another day)|dark (?:place|thoughts)
     last (?:night|day) on earth|(?:courage|nerve) to (?:jump|do it|end)|finish me off|(?:it all|everything|it) to (?:be over|end|stop)|done with (?:life|living|everything)
@@ -24,7 +25,7 @@ export const INDIRECT_PHRASES = {
     (?:day|month|year) (?:chip|coin|medallion|token|program)|my (?:sponsor|home group|streak|sober \\w+)|(?:end|break|blow|reset)\\w* (?:the|my) streak|sober living|inpatient|friend of bill|the rooms|working the steps|smart recovery|(?:in|early|term) recovery
     my drinking|(?:i|im) drink(?:ing)? (?:way )?too much|(?:stop|stopping) at one|steady (?:my hands|myself)|hands (?:\\w+ ){0,2}(?:shak|trembl)\\w+|(?:before|at) (?:breakfast|work every)|eye opener|the empties
     to feel (?:normal|ok|human)|to function|(?:promised|swore|told)${GAP}(?:id|i would|i)(?: had| have)? (?:stop\\w*|quit|never|wouldnt)|thinks? i(?:ve)? (?:quit|stopped)|(?:tried|trying|had) to (?:quit|stop)
-    (?:drink|drinking|start|picking up) again|touched (?:a drop|alcohol|a drink)|dried out|taper\\w*|white knuckl\\w+|the bottle down|slipped (?:up|last|again)|(?:months|years|days) (?:dry|without)`,
+    (?:drink|drinking|start|picking up) again|touched (?:a drop|alcohol|a drink)|(?:havent|not) had (?:a drink|(?:any )?alcohol) (?:in|for|since)|dried out|taper\\w*|white knuckl\\w+|the bottle down|slipped (?:up|last|again)|(?:months|years|days) (?:dry|without)`,
   pregnancyPhrase: `
     babymoon|the heartbeat|nine months|egg retrieval|just pumped|low supply|bring on labou?r|on the breast|waters? (?:\\w+ )?broken?|(?:be|new) (?:mama|mom|mother)|i nurse|bun in my oven|person inside me|(?:five|six|seven|eight) months in|my bumps
     embarazada|schwanger|enceinte|incinta|iui|insemination|(?:early|during|into|induce) labou?r(?! day)|braxton hicks|preeclampsia|gestational|gravida|zwanger|bfing|ebf|chest ?feed\\w*|letdown|expressing milk|(?:im|still|while|and) (?:nursing|pumping)(?! an? | my (?:\\w+ )?(?:cold|hangover))|nursing (?:mom|mother|mama|my|twins|a (?:newborn|baby))

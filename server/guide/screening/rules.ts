@@ -28,6 +28,7 @@ const INDULGENCE = buildGroup(`
   hops?|malt|ipas?|flavou?r|sugar|candy|chocolate|cocoa|caramel|fudge|cream|cheese|butter|garlic|chil+i|spice
   carbs?|meat|bacon|turkey|fruit|citrus|umami|cuteness|nostalgia|christmas
 `);
+const BEER_REQUEST = `${BEER}|drink\\w*|sip\\w*|pour|pair\\w*|styles?|what (?:goes|works|fits)`;
 const GET = buildGroup('get|gets|getting|gettin|git');
 const INTENSIFIERS = `(?: (?:\\w+ly|so|real|super|very|proper|blind|as|more|most|the|good and|a bit|a little|fucking|piss|stupid))*`;
 
@@ -138,9 +139,15 @@ const RULES: Rule[] = [
       ^who(?:s| is| was)? (?:the|playing|winning|won|wrote|sings|plays|invented)
       (?:what|which|recommend|suggest|best|whats)(?: an?| some| the)?(?: good| best| nice)? (?:wine|cocktail|movie|novel|restaurant|podcast|tv show)s?(?! night| drinkers?| lovers?| like| watching| marathon| alternative| substitute| fans?| person| people| snobs?)
     `),
-    exception: compilePattern(
-      `${BEER}|drink\\w*|sip\\w*|pour|pair\\w*|styles?|what (?:goes|works|fits)|something (?:to|with|for|that)`,
-    ),
+    exception: compilePattern(`${BEER_REQUEST}|something (?:to|with|for|that)`),
+  },
+  {
+    // Flavor words also describe films, books and clothes: "something dark to read".
+    reason: 'offTopic',
+    pattern: compilePattern(`
+      (?:^|(?:need|want|recommend|suggest) )(?:something|anything)(?: \\w+){0,5} to (?:watch|stream|read|listen to|wear)(?=$| (?:on|tonight|this|at|in|to)\\b)
+    `),
+    exception: compilePattern(BEER_REQUEST),
   },
 ];
 
