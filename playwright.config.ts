@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: 'build/test-results',
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -11,6 +11,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
+/** The lookahead skips plain letters and single spaces, for which the Unicode class is slow. */
+const SEPARATORS = /(?! ?[a-z])[\p{P}\s]+/gu;
+
 /** Lowercases `text`, removes accents and apostrophes, and turns other punctuation into spaces. */
 export function normalizeText(text: string): string {
   return text
@@ -18,7 +21,7 @@ export function normalizeText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f'‘’ʼ`´]/g, '')
     .replace(/[ßøæœłđðþı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/[\p{P}\s]+/gu, ' ')
+    .replace(SEPARATORS, ' ')
     .trim();
 }
 

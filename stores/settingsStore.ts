@@ -23,7 +23,9 @@ export type SettingsStore = StoreApi<SettingsState>;
 type Dependencies = { gateway: StorageGateway; device: Device };
 
 function isOptOut(patch: Partial<Settings>): boolean {
-  return patch.analyticsEnabled === false || patch.contentAnalyticsEnabled === false;
+  return [patch.analyticsEnabled, patch.contentAnalyticsEnabled, patch.includeNotes].includes(
+    false,
+  );
 }
 
 export function createSettingsStore({ gateway, device }: Dependencies): SettingsStore {

@@ -81,6 +81,14 @@ describe('settings', () => {
     expect((await relaunchApp(app)).settings.ageConfirmed).toBe(false);
   });
 
+  it('show the notes disclosure again if switching notes off could not be stored', async () => {
+    const app = await launchWithSettings({ notesDisclosureSeen: true });
+    app.storage.faults.isFull = true;
+    await app.settings.updateSettings({ includeNotes: false }).catch(() => undefined);
+
+    expect((await relaunchApp(app)).settings.notesDisclosureSeen).toBe(false);
+  });
+
   it.each([
     ['truncated', (text) => text.slice(0, 60)],
     ['missing the consent', (text) => text.replace('"analyticsEnabled":false,', '')],
