@@ -10,8 +10,8 @@ let previousTap = { time: -Infinity, pageX: 0, pageY: 0 };
  * controls, because the first tap often opens a screen whose control then receives the second.
  */
 export function recordTap(event: GestureResponderEvent | undefined): { isRepeat: boolean } {
-  // A key press or screen reader action has no position.
-  if (!event?.nativeEvent.pageX) return { isRepeat: false };
+  // A key press or screen reader action has no position, and in a browser no `nativeEvent` either.
+  if (!event?.nativeEvent?.pageX) return { isRepeat: false };
   const { pageX, pageY } = event.nativeEvent;
   const time = event.timeStamp;
   const distance = Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY);
