@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { STORIES } from '@/content/stories';
-import { MAX_EVENTS_PER_BATCH, type TrackedEvent } from '@/data/analytics/contract';
+import { MAX_EVENTS_PER_BATCH } from '@/data/analytics/contract';
 import {
   EVENT_CATALOG,
   EVENT_NAMES,
@@ -12,7 +12,9 @@ import {
 import { ENTRY_TEXT_LIMITS } from '@/data/journal/types';
 import { createTextSchema, installIdSchema, parseBody } from '@/server/http/validation';
 
-type ParsedBatch = { installId: string; events: TrackedEvent[]; droppedCount: number };
+import type { ReceivedEvent } from './types';
+
+type ParsedBatch = { installId: string; events: ReceivedEvent[]; droppedCount: number };
 
 function createPropertySchema(property: PropertySchema): z.ZodType {
   switch (property.type) {
@@ -36,8 +38,10 @@ function createPropertySchema(property: PropertySchema): z.ZodType {
   }
 }
 
-/** Epoch milliseconds, or NaN for a missing or unreadable timestamp. */
-const deviceTimeSchema = z.string().transform(Date.parse).catch(NaN);
+/** Returns epoch milliseconds, or NaN for a missing or unreadable `timestamp`. */
+function parseDeviceTime(timestamp: unknown): number {
+  return typeof timestamp === 'string' ? Date.parse(timestamp) : NaN;
+}
 
 /** Strips unknown properties (a newer app) and allows missing ones (an older app). */
 function createEventSchema(name: EventName) {
@@ -47,7 +51,7 @@ function createEventSchema(name: EventName) {
   return z.object({
     name: z.literal(name),
     props: z.object(Object.fromEntries(propertySchemas)).default({}),
-    occurredAt: deviceTimeSchema,
+    occurredAt: z.unknown().optional(),
   });
 }
 
@@ -60,26 +64,28 @@ const eventSchema = z.discriminatedUnion(
 
 const batchSchema = z.object({
   installId: installIdSchema,
-  sentAt: deviceTimeSchema,
+  sentAt: z.unknown().optional(),
   events: z.array(z.unknown()).max(MAX_EVENTS_PER_BATCH),
 });
 
 /** Dates an event on the server's clock. An `ageMs` that is NaN, negative or over a day counts as 0. */
-function resolveEventTime(receivedAt: Date, ageMs: number): string {
+function resolveEventTime(receivedAt: Date, ageMs: number): number {
   const isPlausible = ageMs >= 0 && ageMs <= millisecondsInDay;
-  return new Date(receivedAt.getTime() - (isPlausible ? ageMs : 0)).toISOString();
+  return receivedAt.getTime() - (isPlausible ? ageMs : 0);
 }
 
 /** Throws for an invalid envelope. An event outside the catalog is dropped and the rest are kept. */
 export function parseBatch(body: unknown, receivedAt: Date): ParsedBatch {
   const batch = parseBody(batchSchema, body);
-  const events: TrackedEvent[] = [];
+  const sentAtMs = parseDeviceTime(batch.sentAt);
+  const events: ReceivedEvent[] = [];
   for (const candidate of batch.events) {
     const event = eventSchema.safeParse(candidate).data;
     if (!event) continue;
     events.push({
-      ...event,
-      occurredAt: resolveEventTime(receivedAt, batch.sentAt - event.occurredAt),
+      name: event.name,
+      props: event.props,
+      occurredAtMs: resolveEventTime(receivedAt, sentAtMs - parseDeviceTime(event.occurredAt)),
     });
   }
   return { installId: batch.installId, events, droppedCount: batch.events.length - events.length };

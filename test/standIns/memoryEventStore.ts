@@ -1,8 +1,7 @@
-import type { TrackedEvent } from '@/data/analytics/contract';
 import { NOTE_EVENT_NAME } from '@/data/analytics/eventCatalog';
-import type { EventStore } from '@/server/events/types';
+import type { EventStore, ReceivedEvent } from '@/server/events/types';
 
-type MemoryEventStore = EventStore & { events: (TrackedEvent & { installId: string })[] };
+type MemoryEventStore = EventStore & { events: (ReceivedEvent & { installId: string })[] };
 
 export function createMemoryEventStore(): MemoryEventStore {
   const store: MemoryEventStore = {
@@ -11,11 +10,11 @@ export function createMemoryEventStore(): MemoryEventStore {
       store.events.push(...events.map((event) => ({ ...event, installId })));
     },
     async deleteEventsBefore(cutoff) {
-      store.events = store.events.filter(({ occurredAt }) => occurredAt >= cutoff.toISOString());
+      store.events = store.events.filter(({ occurredAtMs }) => occurredAtMs >= cutoff.getTime());
     },
     async deleteNotesBefore(cutoff) {
       store.events = store.events.filter(
-        ({ name, occurredAt }) => name !== NOTE_EVENT_NAME || occurredAt >= cutoff.toISOString(),
+        ({ name, occurredAtMs }) => name !== NOTE_EVENT_NAME || occurredAtMs >= cutoff.getTime(),
       );
     },
   };

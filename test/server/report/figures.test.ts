@@ -19,7 +19,7 @@ function insertSession(...events) {
     events.map(([name, props = {}], index) => ({
       name,
       props,
-      occurredAt: new Date(Date.UTC(2026, 11, 15, 12, 0, index)).toISOString(),
+      occurredAtMs: Date.UTC(2026, 11, 15, 12, 0, index),
     })),
   );
 }
@@ -31,7 +31,7 @@ function insertVisits(...timestamps) {
     timestamps.map((timestamp) => ({
       name: 'app_opened',
       props: {},
-      occurredAt: new Date(timestamp).toISOString(),
+      occurredAtMs: new Date(timestamp).getTime(),
     })),
   );
 }
